@@ -1,0 +1,30 @@
+const MIB = 1024 * 1024;
+
+/** Text limits count code points. */
+export const LIMITS = {
+  teamName: 80,
+  displayName: 80,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 200,
+  unitName: 80,
+  unitField: 120,
+  code: 200,
+  refusedCodes: 50,
+  title: 120,
+  description: 5000,
+  siteName: 200,
+  detailLabel: 60,
+  detailValue: 500,
+  details: 100,
+  stepCaption: 300,
+  steps: 100,
+  mediaPerRecord: 60,
+  mediaBytes: 200 * MIB,
+  videoSeconds: 120,
+  photoEdge: 2048,
+  comment: 2000,
+  futureMinutes: 5,
+  pushItems: 500,
+  shareLinkDays: 7,
+} as const;
