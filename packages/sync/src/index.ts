@@ -1,0 +1,12 @@
+export type { OpenRecord } from './actions/open-record';
+export type { CodeChoice } from './actions/unit-actions';
+export type { UnsentWork } from './actions/unsent-work';
+export { Api } from './api/client';
+export { ApiFailure, failedWith, messageOf } from './api/failure';
+export { Engine, type EngineState } from './engine';
+export type { NewCapture } from './media/captures';
+export type { Upload } from './media/uploader';
+export * from './ports';
+export type { SyncStatus } from './status';
+export type { CodeDispute, Fleet, ScanOutcome } from './view/fleet';
+export type { FragmentMatch, LikelyReason, LikelyUnit, NumberTwin, UnitFilter } from './view/unit-search';

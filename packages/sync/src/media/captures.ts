@@ -1,0 +1,68 @@
+import { fileIdsOf, type OpenUpload } from '@fleetlog/shared';
+import { isRecordItem } from '../outbox/item';
+import type { FileStore } from '../ports';
+import type { Replica } from '../replica';
+import type { Disk } from '../storage/disk';
+
+/** An original outlives its upload by this long, so that it can be sent again to a server restored from a backup. */
+const KEEP_ORIGINALS_MS = 14 * 24 * 60 * 60 * 1000;
+
+export interface NewCapture extends OpenUpload {
+  isSmallPicture: boolean;
+}
+
+export interface Capture extends NewCapture {
+  keptAt: string;
+}
+
+/** The files made on this device. Whether one needs uploading is read from the records that await it. */
+export class Captures {
+  private captures: Capture[] = [];
+
+  constructor(
+    private readonly disk: Disk,
+    private readonly files: FileStore,
+    private readonly replica: Replica,
+  ) {}
+
+  async load(): Promise<void> {
+    this.captures = await this.disk.readMany<Capture>(this.disk.foundUnder(this.disk.keys.captures));
+  }
+
+  async add(files: NewCapture[]): Promise<void> {
+    const captures = files.map((file) => ({ ...file, keptAt: this.replica.ports.clock.now() }));
+    await this.disk.save(captures.map((capture) => [this.disk.keys.captures + capture.id, capture]));
+    this.captures.push(...captures);
+  }
+
+  awaited(): Capture[] {
+    return this.captures.filter(({ id }) => this.replica.ledger.recordsByAwaitedFile.countUnder(id) > 0);
+  }
+
+  /** The server's own copy of a record says that it lacks this file. */
+  isAwaitedByServer(fileId: string): boolean {
+    const { ledger, overlay } = this.replica;
+    return ledger.recordsByAwaitedFile.rowsUnder(fileId).some(({ id }) => {
+      const confirmed = overlay.confirmed('installation', id);
+      return confirmed?.entity === 'installation' && confirmed.data.awaitedFiles.includes(fileId);
+    });
+  }
+
+  /** Frees the room of old originals. Only after a whole pull is it known that nothing awaits them. */
+  async sweep(): Promise<void> {
+    const { outbox, ports, openRecords } = this.replica;
+    const oldest = Date.parse(ports.clock.now()) - KEEP_ORIGINALS_MS;
+    const old = this.captures.filter(({ keptAt }) => Date.parse(keptAt) < oldest);
+    if (old.length === 0 || openRecords.length > 0) return;
+
+    const unconfirmed = outbox
+      .items()
+      .filter(isRecordItem)
+      .flatMap(({ edit }) => fileIdsOf(edit.payload));
+    const needed = new Set([...unconfirmed, ...this.awaited().map(({ id }) => id)]);
+    const spent = new Set(old.filter(({ id }) => !needed.has(id)));
+    this.captures = this.captures.filter((capture) => !spent.has(capture));
+    for (const { id, isSmallPicture } of spent) if (!isSmallPicture) await this.files.remove(id);
+    await this.disk.remove([...spent].map(({ id }) => this.disk.keys.captures + id));
+  }
+}

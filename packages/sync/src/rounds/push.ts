@@ -1,0 +1,81 @@
+import type { PushResult, RejectionCode } from '@fleetlog/shared';
+import type { Api } from '../api/client';
+import { messageOf, notOurServer, usesAnAttempt } from '../api/failure';
+import type { Attempts } from '../outbox/attempts';
+import { independentItems, nextBatch } from '../outbox/batch';
+import { isRecordItem, lineageOf, type OutboxItem, type RecordItem } from '../outbox/item';
+import type { Replica } from '../replica';
+import { keepLosingEdit } from './unsynced-edit';
+
+function setAside(item: OutboxItem, { code, detail = '' }: PushResult): OutboxItem {
+  return { ...item, refusal: { code: code as RejectionCode, detail } };
+}
+
+function settleLostRecordEdit(replica: Replica, item: RecordItem, result: PushResult): void {
+  const { outbox, ledger, ports, openRecords } = replica;
+  // An editor is building on it. Sent again once that closes, it gets the same answer.
+  if (openRecords.includes(item.edit.entityId)) return;
+
+  const { all, latest } = lineageOf(item, outbox.items());
+  const winner = result.changes?.find((change) => change.entity === 'installation')?.data;
+  const successors = latest.flatMap((last): OutboxItem[] => {
+    if (winner && !winner.deletedAt) {
+      return keepLosingEdit(last.edit.payload, winner, ledger, ports.newId).map((intent) => replica.itemFor(intent));
+    }
+    const reason: PushResult = winner ? { ...result, code: 'deleted', detail: 'The record was deleted.' } : result;
+    return [setAside({ ...last, edit: { ...last.edit, version: item.edit.version }, after: undefined }, reason)];
+  });
+  outbox.exchange(all, successors);
+}
+
+/** A unit whose code was refused is saved all the same, so only a record edit is lost to a conflict. */
+function wasTaken(item: OutboxItem, { status }: PushResult): boolean {
+  return status === 'applied' || (status === 'conflict' && !isRecordItem(item));
+}
+
+async function pushBatch(replica: Replica, api: Api, batch: OutboxItem[]): Promise<void> {
+  const { results, mark } = await api.push(
+    batch.map(({ edit }) => edit),
+    replica.cache.bookmark.seen,
+  );
+  const lost: [OutboxItem, PushResult][] = [];
+  batch.forEach((item, index) => {
+    const result = results[index];
+    if (result?.id !== item.edit.id) throw notOurServer();
+    if (wasTaken(item, result)) replica.answered.add(result.id);
+    else lost.push([item, result]);
+  });
+
+  const settle = (): void => {
+    for (const [item, result] of lost) {
+      if (isRecordItem(item)) settleLostRecordEdit(replica, item, result);
+      else replica.outbox.exchange([item], [setAside(item, result)]);
+    }
+  };
+  replica.receive(
+    results.flatMap(({ changes }) => changes ?? []),
+    { seen: mark },
+    lost.length > 0 ? settle : undefined,
+  );
+}
+
+/** Pushes all that may go. Returns the error that cost some items an attempt, if one did. */
+export async function pushOutbox(replica: Replica, api: Api, attempts: Attempts): Promise<unknown> {
+  const mayGo = ({ edit }: OutboxItem): boolean =>
+    attempts.isDue(edit.id) && !replica.openRecords.includes(edit.entityId);
+  const idsOf = (items: OutboxItem[]): string[] => items.map(({ edit }) => edit.id);
+  for (;;) {
+    // An item that was sent before it was stored would be made again, under a new id, after a crash.
+    await replica.outbox.flush();
+    const batch = nextBatch(replica.waitingItems(), mayGo);
+    if (batch.length === 0) return undefined;
+    try {
+      await pushBatch(replica, api, batch);
+    } catch (error) {
+      if (!usesAnAttempt(error)) throw error;
+      await attempts.use(idsOf(independentItems(batch)), messageOf(error));
+      return error;
+    }
+    await attempts.forget(idsOf(batch));
+  }
+}

@@ -1,0 +1,103 @@
+import type { FirstSync } from '@fleetlog/shared';
+import { failedWith, messageOf } from '../api/failure';
+import type { Attempts } from '../outbox/attempts';
+import type { Cancel, EnginePorts } from '../ports';
+import type { Replica } from '../replica';
+import { Rerunnable } from '../turns';
+import { pullChanges } from './pull';
+import { pushOutbox } from './push';
+import { followRestoredServer } from './restore';
+
+const SYNC_INTERVAL_MS = 60_000;
+/** A server can come back without the phone's connection changing, and waiting work should then go at once. */
+const UNREACHABLE_RETRY_MS = 5_000;
+
+export interface Link {
+  /** How the last round ended. */
+  connection: 'untried' | 'online' | 'unreachable' | 'failing';
+  isSyncing: boolean;
+  lastError: string | null;
+  firstSync: FirstSync | null;
+}
+
+export interface LoopEvents {
+  onLinkChanged: () => void;
+  beforePull: () => void;
+  afterPull: () => Promise<void>;
+  hasWaitingWork: () => boolean;
+}
+
+/** Push, then pull, one round at a time, and again every minute. */
+export class SyncLoop {
+  link: Link = { connection: 'untried', isSyncing: false, lastError: null, firstSync: null };
+  private readonly rounds = new Rerunnable(() => this.round());
+  private cancelTimer?: Cancel;
+  private isStopped = false;
+
+  constructor(
+    private readonly ports: EnginePorts,
+    private readonly replica: Replica,
+    private readonly attempts: Attempts,
+    private readonly events: LoopEvents,
+  ) {}
+
+  run(): Promise<void> {
+    return this.rounds.run();
+  }
+
+  retrySoon(): void {
+    this.schedule(UNREACHABLE_RETRY_MS);
+  }
+
+  stop(): Promise<void> {
+    this.isStopped = true;
+    this.cancelTimer?.();
+    return this.rounds.finished();
+  }
+
+  private async round(): Promise<void> {
+    if (!this.replica.loaded.has('history')) await this.replica.load('history');
+    if (this.isStopped) return;
+    this.cancelTimer?.();
+    this.update({ isSyncing: true });
+    const error = await this.exchangeRows().catch((thrown: unknown) => thrown);
+    if (this.isStopped) return;
+
+    const isUnreachable = failedWith(error, 'unreachable');
+    const connection = error ? (isUnreachable ? 'unreachable' : 'failing') : 'online';
+    this.update({ isSyncing: false, connection, lastError: error ? messageOf(error) : null });
+    if (failedWith(error, 'session-refused')) {
+      this.isStopped = true;
+      return this.ports.onSessionRefused();
+    }
+    this.schedule(isUnreachable && this.events.hasWaitingWork() ? UNREACHABLE_RETRY_MS : SYNC_INTERVAL_MS);
+  }
+
+  private schedule(delay: number): void {
+    this.cancelTimer?.();
+    if (!this.isStopped) this.cancelTimer = this.ports.clock.after(delay, () => void this.run());
+  }
+
+  private async exchangeRows(): Promise<unknown> {
+    try {
+      return await this.pushAndPull();
+    } catch (error) {
+      if (!failedWith(error, 'history-gone')) throw error;
+      await followRestoredServer(this.replica, this.ports.api);
+      return this.pushAndPull();
+    }
+  }
+
+  private async pushAndPull(): Promise<unknown> {
+    const pushError = await pushOutbox(this.replica, this.ports.api, this.attempts);
+    this.events.beforePull();
+    await pullChanges(this.replica, this.ports.api, (progress) => this.update({ firstSync: progress ?? null }));
+    await this.events.afterPull();
+    return pushError;
+  }
+
+  private update(change: Partial<Link>): void {
+    this.link = { ...this.link, ...change };
+    this.events.onLinkChanged();
+  }
+}
