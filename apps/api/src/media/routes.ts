@@ -1,0 +1,63 @@
+import { idSchema, openUploadSchema } from '@fleetlog/shared';
+import { z } from 'zod';
+import { makeFolder } from '../disk';
+import { membershipOf } from '../http/access';
+import { inScope, noContent, type Api } from '../http/api';
+import { readContentRange } from './content-range';
+import { findFile, openUpload, requireOwner, type MediaStore } from './files';
+import { receiveRange } from './receive';
+import { sendFile } from './send';
+
+const params = z.object({ id: idSchema });
+
+const OPEN = { summary: 'Open an upload', body: openUploadSchema, response: { 201: z.object({ id: z.guid() }) } };
+const PROGRESS = {
+  summary: 'Ask how much of a file has arrived',
+  params,
+  response: { 200: noContent.describe('`Upload-Offset` bytes of `Upload-Length` are on disk.') },
+};
+const DOWNLOAD = { summary: 'Download a whole file, or a `Range` of it', params };
+const UPLOAD = {
+  summary: 'Send the next bytes of a file, as application/octet-stream',
+  params,
+  headers: z.looseObject({ 'content-range': z.string('Send Content-Range: bytes a-b/total.') }),
+  response: { 204: noContent.describe('The bytes before `Upload-Offset` are on disk.') },
+};
+
+export async function addMediaRoutes(api: Api, store: MediaStore): Promise<void> {
+  const { database, mediaDir } = store;
+  await makeFolder(mediaDir).catch((error: Error) => {
+    throw new Error(`Cannot use MEDIA_DIR (${mediaDir}): ${error.message}`, { cause: error });
+  });
+
+  api.post('/media', { schema: OPEN }, async (request, reply) => {
+    await openUpload(database, membershipOf(request), request.body);
+    return reply.status(201).send({ id: request.body.id });
+  });
+
+  api.head('/media/:id', { schema: PROGRESS }, async (request, reply) => {
+    const file = await findFile(database, membershipOf(request).teamId, request.params.id);
+    return reply.headers({ 'upload-offset': file.received_bytes, 'upload-length': file.size_bytes }).send();
+  });
+
+  api.get('/media/:id', { schema: DOWNLOAD }, (request, reply) =>
+    sendFile(store, membershipOf(request).teamId, request.params.id, reply),
+  );
+
+  inScope(api, (streaming) => {
+    streaming.removeAllContentTypeParsers();
+    streaming.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null));
+
+    streaming.put('/media/:id', { schema: UPLOAD }, async (request, reply) => {
+      const { teamId, userId } = membershipOf(request);
+      const file = await findFile(database, teamId, request.params.id);
+      requireOwner(file, userId);
+      const range = readContentRange(request.raw.headers, file.size_bytes);
+      await receiveRange(store, file, range, request.raw);
+      return reply
+        .status(204)
+        .header('upload-offset', range.start + range.length)
+        .send();
+    });
+  });
+}

@@ -1,0 +1,104 @@
+import type { PullPage, PullQuery } from '@fleetlog/shared';
+import type { Membership } from '../accounts/sessions';
+import type { Database } from '../database/tables';
+import { readCursor, readMark, writeCursor, type Cursor } from './cursor';
+import { LANES } from './entries';
+import { requireInHistory } from './history';
+
+interface Room {
+  rows: number;
+  bytes: number;
+}
+
+/** A page ends with the row that reaches either bound. */
+const PAGE: Room = { rows: 1000, bytes: 1024 * 1024 };
+
+interface Stretch {
+  changes: string[];
+  /** Where to go on from, if the page filled before the lane ended. */
+  stoppedAt?: number;
+  roomLeft: Room;
+}
+
+async function readLane(snapshot: Database, teamId: string, lane: number, after: number, room: Room): Promise<Stretch> {
+  const ahead = snapshot
+    .selectFrom('entries')
+    .where('team_id', '=', teamId)
+    .where('lane', '=', lane)
+    .where('position', '>', after)
+    .orderBy('position');
+
+  // Sizes come from the index alone, so rows that will not fit are never loaded.
+  const sizes = await ahead
+    .select(['position', 'bytes'])
+    .limit(room.rows + 1)
+    .execute();
+  let { rows, bytes } = room;
+  let last = after;
+  for (const entry of sizes) {
+    if (rows === 0 || bytes <= 0) break;
+    rows -= 1;
+    bytes -= entry.bytes;
+    last = entry.position;
+  }
+
+  const entries = last === after ? [] : await ahead.select('change').where('position', '<=', last).execute();
+  return {
+    changes: entries.map(({ change }) => change),
+    stoppedAt: entries.length < sizes.length ? last : undefined,
+    roomLeft: { rows, bytes },
+  };
+}
+
+async function beginFirstPull(snapshot: Database, teamId: string): Promise<Omit<Cursor, 'head'>> {
+  const { total } = await snapshot
+    .selectFrom('entries')
+    .select((row) => row.fn.countAll<number>().as('total'))
+    .where('team_id', '=', teamId)
+    .executeTakeFirstOrThrow();
+  return { units: 0, records: 0, progress: { sent: 0, total } };
+}
+
+/** Rows are stored as the JSON that is sent, so a page is joined and never parsed. */
+function pageJson(rest: Omit<PullPage, 'changes'>, changes: string[]): string {
+  return `${JSON.stringify(rest).slice(0, -1)},"changes":[${changes.join(',')}]}`;
+}
+
+async function readPage(snapshot: Database, teamId: string, since: Cursor | undefined): Promise<string> {
+  const head = await snapshot
+    .selectFrom('teams')
+    .select(['position', 'stamp'])
+    .where('id', '=', teamId)
+    .executeTakeFirstOrThrow();
+  const from = since ?? (await beginFirstPull(snapshot, teamId));
+  const units = await readLane(snapshot, teamId, LANES.units, from.units, PAGE);
+  const records = await readLane(snapshot, teamId, LANES.records, from.records, units.roomLeft);
+
+  const changes = [...units.changes, ...records.changes];
+  const unitsComplete = units.stoppedAt === undefined;
+  const hasMore = !unitsComplete || records.stoppedAt !== undefined;
+  const progress =
+    hasMore && from.progress ? { ...from.progress, sent: from.progress.sent + changes.length } : undefined;
+  const cursor = writeCursor({
+    head,
+    units: units.stoppedAt ?? head.position,
+    records: records.stoppedAt ?? head.position,
+    progress,
+  });
+  return pageJson({ cursor, hasMore, firstSync: progress && { unitsComplete, ...progress } }, changes);
+}
+
+/** The next page for a member, as JSON. */
+export async function pull(database: Database, { teamId, head }: Membership, query: PullQuery): Promise<string> {
+  const since = query.since ? readCursor(query.since) : undefined;
+  if (since) await requireInHistory(database, teamId, head, since.head);
+  if (query.seen) await requireInHistory(database, teamId, head, readMark(query.seen));
+
+  if (since?.units === head.position && since.records === head.position) {
+    return pageJson({ cursor: writeCursor(since), hasMore: false }, []);
+  }
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((snapshot) => readPage(snapshot, teamId, since));
+}

@@ -1,0 +1,32 @@
+import compress from '@fastify/compress';
+import { pullPageSchema, pullQuerySchema, pushAnswerSchema, pushRequestSchema } from '@fleetlog/shared';
+import type { FastifyReply } from 'fastify';
+import type { Database } from '../database/tables';
+import { membershipOf } from '../http/access';
+import type { Api } from '../http/api';
+import { pull } from './pull';
+import { push } from './push';
+
+const PUSH_BYTES = 16 * 1024 * 1024;
+
+const PULL = { summary: "Pull the team's changes", querystring: pullQuerySchema, response: { 200: pullPageSchema } };
+const PUSH = {
+  summary: 'Push outbox items',
+  description: 'Each item is an `Edit`. The status is 409 if any of them meets a conflict.',
+  body: pushRequestSchema,
+  response: { 200: pushAnswerSchema, 409: pushAnswerSchema },
+};
+
+export async function addSyncRoutes(scope: Api, database: Database): Promise<void> {
+  await scope.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'], zlibOptions: { level: 3 } });
+
+  scope.get('/sync', { schema: PULL }, async (request, reply: FastifyReply) => {
+    const page = await pull(database, membershipOf(request), request.query);
+    return reply.type('application/json').send(page);
+  });
+
+  scope.post('/sync/push', { schema: PUSH, bodyLimit: PUSH_BYTES }, async (request, reply) => {
+    const answer = await push(database, membershipOf(request), request.body);
+    return reply.status(answer.results.some(({ status }) => status === 'conflict') ? 409 : 200).send(answer);
+  });
+}
