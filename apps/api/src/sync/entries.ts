@@ -105,7 +105,7 @@ export class Entries {
         .selectFrom('entries')
         .select('change')
         .where('team_id', '=', this.teamId)
-        .where('entity', '=', entity as Entity)
+        .where('entity', '=', entity)
         .where(column, 'in', batch)
         .execute(),
     );
