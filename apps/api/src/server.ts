@@ -1,5 +1,6 @@
 import { openDatabase } from './database/open';
 import { buildApp, listeningUrl } from './http/app';
+import { watchCalls } from './http/calls-in-flight';
 import type { Settings } from './settings';
 
 export interface RunningServer {
@@ -21,11 +22,13 @@ function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Sett
 export async function startServer(settings: Settings): Promise<RunningServer> {
   const database = await openDatabase(settings);
   const app = buildApp({ ...settings, database });
+  const calls = watchCalls(app.server);
 
   async function close(): Promise<void> {
-    const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-    await app.close();
-    clearTimeout(cutOff);
+    const closing = app.close();
+    await calls.answered(GRACE_MS);
+    app.server.close().closeAllConnections();
+    await closing;
     await database.destroy();
   }
 

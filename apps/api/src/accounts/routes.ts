@@ -6,7 +6,7 @@ import { Refusal } from '../http/problems';
 import { GuessThrottle } from '../http/throttle';
 import type { Passwords } from './passwords';
 import { endSession, startSession } from './sessions';
-import { checkCredentials, createAccount } from './users';
+import { createAccount, findAccount, unlockAccount } from './users';
 
 const SIGN_UP = { summary: 'Create an account', body: signUpSchema, response: { 201: sessionAnswerSchema } };
 const SIGN_IN = { summary: 'Sign in', body: signInSchema, response: { 200: sessionAnswerSchema } };
@@ -22,7 +22,10 @@ export function addAccountRoutes(api: Api, database: Database, passwords: Passwo
   });
 
   api.post('/auth/login', { config: { access: 'anyone' }, schema: SIGN_IN }, async ({ body, ip }) => {
-    const account = await signIns.attempt(body.email, ip, () => checkCredentials(database, passwords, body));
+    const named = await findAccount(database, body.email);
+    // Guesses count against the password, so that setting a new one ends a lock-out.
+    const subject = `${body.email} ${named?.password_hash}`;
+    const account = await signIns.attempt(subject, ip, () => unlockAccount(named, body.password, passwords));
     if (!account) throw new Refusal('wrong-credentials');
     return startSession(database, account);
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SignIn, SignUp, User } from '@fleetlog/shared';
+import type { SignUp, User } from '@fleetlog/shared';
 import type { Database, Tables } from '../database/tables';
 import type { Passwords } from './passwords';
 
@@ -41,12 +41,11 @@ export async function createAccount(
     .executeTakeFirst();
 }
 
-export async function checkCredentials(
-  database: Database,
+export async function unlockAccount(
+  account: Account | undefined,
+  password: string,
   passwords: Passwords,
-  { email, password }: SignIn,
 ): Promise<Account | undefined> {
-  const account = await findAccount(database, email);
   if (account) return (await passwords.verify(account.password_hash, password)) ? account : undefined;
   // An unknown address takes as long as a wrong password.
   await passwords.hash(password);

@@ -5,7 +5,7 @@ import { resetRequestSchema } from '@fleetlog/shared';
 import { Command } from 'commander';
 import { createResetLink, RESET_LINK_MINUTES } from '../accounts/reset';
 import { backUp } from '../database/backup';
-import { openDatabase } from '../database/open';
+import { existingDatabaseFile, openDatabase } from '../database/open';
 import { startServer } from '../server';
 import { localUrl, readSettings } from '../settings';
 
@@ -38,6 +38,7 @@ async function printResetLink(typed: string): Promise<void> {
   const settings = readSettings(process.env);
   const email = resetRequestSchema.shape.email.safeParse(typed).data;
   if (!email) throw new Error(`${JSON.stringify(typed)} is not an e-mail address.`);
+  if (!settings.databaseUrl) existingDatabaseFile(settings.dataDir);
   const database = await openDatabase(settings);
   const siteUrl = settings.publicUrl ?? localUrl(settings);
   const link = await createResetLink(database, siteUrl, email).finally(() => database.destroy());

@@ -1,11 +1,11 @@
-import { constants, existsSync } from 'node:fs';
+import { constants } from 'node:fs';
 import { copyFile, open, readdir, rename } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { makeFolder, syncFolder } from '../disk';
 import { filePath } from '../media/files';
 import { defaultMediaDir, type Settings } from '../settings';
-import { databaseFile } from './open';
+import { databaseFile, existingDatabaseFile } from './open';
 import type { Tables } from './tables';
 
 function reading<Result>(file: string, read: (connection: Sqlite.Database) => Result): Result {
@@ -39,8 +39,7 @@ async function copyMedia(snapshot: string, from: string, to: string): Promise<vo
 /** Copies an embedded server, running or not, into a folder that opens as a DATA_DIR. */
 export async function backUp(settings: Settings, destination: string): Promise<void> {
   if (settings.databaseUrl) throw new Error('DATABASE_URL is set. Back up with pg_dump, then copy MEDIA_DIR.');
-  const source = databaseFile(settings.dataDir);
-  if (!existsSync(source)) throw new Error(`DATA_DIR (${settings.dataDir}) holds no database.`);
+  const source = existingDatabaseFile(settings.dataDir);
   const folder = resolve(destination);
   await makeFolder(folder);
   if ((await readdir(folder)).length > 0) throw new Error(`${folder} is not empty. Name a new or empty folder.`);

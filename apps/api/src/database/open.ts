@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter } from 'kysely';
@@ -23,10 +24,15 @@ class EmbeddedDialect extends SqliteDialect {
 async function openDurably(file: string): Promise<Sqlite.Database> {
   await makeFolder(dirname(file));
   const connection = new Sqlite(file);
+  // Larger pages take a third off the commit of a large push. The log is folded back every 8 MiB.
+  connection.pragma('page_size = 16384');
+  connection.pragma('wal_autocheckpoint = 512');
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   // On macOS a plain fsync stops at the drive's cache.
   connection.pragma('fullfsync = ON');
+  // A statement of many rows keeps an undo log, which would otherwise spill to a file.
+  connection.pragma('temp_store = MEMORY');
   return connection;
 }
 
@@ -50,6 +56,12 @@ async function open(dialect: Dialect, name: string): Promise<Database> {
 
 export function databaseFile(dataDir: string): string {
   return join(dataDir, 'fleetlog.sqlite');
+}
+
+/** For commands that work on a server's data, where a mistyped DATA_DIR must not pass for an empty one. */
+export function existingDatabaseFile(dataDir: string): string {
+  if (!existsSync(databaseFile(dataDir))) throw new Error(`DATA_DIR (${dataDir}) holds no database.`);
+  return databaseFile(dataDir);
 }
 
 export function openDatabase({ databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Database> {

@@ -1,4 +1,3 @@
-import type { Entity } from '@fleetlog/shared';
 import type { Kysely } from 'kysely';
 
 export interface Tables {
@@ -14,13 +13,21 @@ export interface Tables {
   sessions: { token_hash: string; user_id: string; created_at: string };
   reset_tokens: { token_hash: string; user_id: string; expires_at: string };
   /** `position` and `stamp` are those of the team's latest commit. */
-  teams: { id: string; name: string; invite_code: string; created_at: string; position: number; stamp: string };
+  teams: {
+    id: string;
+    key: number;
+    name: string;
+    invite_code: string;
+    created_at: string;
+    position: number;
+    stamp: string;
+  };
   /** A random stamp tells a commit from one that reached the same position in another history. */
   commits: { team_id: string; position: number; stamp: string };
   /** The latest state of each row that phones pull. */
   entries: {
-    team_id: string;
-    entity: Entity;
+    team_key: number;
+    kind: number;
     id: string;
     lane: number;
     position: number;
@@ -28,11 +35,13 @@ export interface Tables {
     code: string | null;
     /** A live record's unit, or a comment's record. */
     parent_id: string | null;
+    /** The ends of the ids of the files that a live record awaits. */
+    awaited: string | null;
     bytes: number;
     /** `{entity, data}` as JSON, exactly as a pull sends it. */
     change: string;
   };
-  receipts: { team_id: string; item_id: string; outcome: string };
+  receipts: { team_key: number; item_id: string; outcome: string };
   files: {
     team_id: string;
     id: string;
@@ -42,7 +51,6 @@ export interface Tables {
     /** How many bytes are safely on disk. */
     received_bytes: number;
   };
-  awaited_files: { team_id: string; file_id: string; record_id: string };
   share_links: { token_hash: string; team_id: string; record_id: string; expires_at: string };
 }
 

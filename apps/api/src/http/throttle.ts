@@ -1,13 +1,21 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from './problems';
 
 export const THROTTLE_SECONDS = 15 * 60;
 
-/** Limits guessing. Only failures count, since a whole crew signs in from one address. */
+/** Failures allowed in that time. One guesser is stopped well before the account's owner is. */
+const FOR_SUBJECT_FROM_ADDRESS = 8;
+const FOR_SUBJECT = 18;
+/** Past the first, an address's failures are answered 429. Only past the second is the crew behind it stopped too. */
+const FROM_ADDRESS = { warned: 18, stopped: 200 };
+
+function throttled({ msBeforeNext }: RateLimiterRes): Refusal {
+  return new Refusal('throttled', undefined, { 'retry-after': Math.ceil(msBeforeNext / 1000) });
+}
+
+/** Limits guessing at passwords or invite codes. Only failures count. */
 export class GuessThrottle {
-  private readonly bySubjectAtAddress = new RateLimiterMemory({ points: 8, duration: THROTTLE_SECONDS });
-  private readonly bySubject = new RateLimiterMemory({ points: 18, duration: THROTTLE_SECONDS });
-  private readonly byAddress = new RateLimiterMemory({ points: 200, duration: THROTTLE_SECONDS });
+  private readonly failures = new RateLimiterMemory({ points: FROM_ADDRESS.stopped, duration: THROTTLE_SECONDS });
 
   /** Runs `guess`, which fails by finding nothing. */
   async attempt<Found>(
@@ -15,26 +23,26 @@ export class GuessThrottle {
     address: string,
     guess: () => Promise<Found | undefined>,
   ): Promise<Found | undefined> {
-    const counters = [
-      [this.bySubjectAtAddress, `${subject} ${address}`],
-      [this.bySubject, subject],
-      [this.byAddress, address],
-    ] as const;
-
-    async function refuseIfSpent(): Promise<void> {
-      for (const [limiter, key] of counters) {
-        const count = await limiter.get(key);
-        if (count?.remainingPoints === 0 && count.msBeforeNext > 0) {
-          throw new Refusal('throttled', undefined, { 'retry-after': Math.ceil(count.msBeforeNext / 1000) });
-        }
-      }
-    }
-
-    await refuseIfSpent();
+    const allowances = new Map([
+      [`from ${address}`, FROM_ADDRESS.stopped],
+      [`from ${address} for ${subject}`, FOR_SUBJECT_FROM_ADDRESS],
+      [`for ${subject}`, FOR_SUBJECT],
+    ]);
+    await this.refuseIfSpent(allowances);
     const found = await guess();
     // Guesses sent side by side all pass the first check. This one keeps their outcome from the sender.
-    await refuseIfSpent();
-    if (found === undefined) await Promise.all(counters.map(([limiter, key]) => limiter.penalty(key)));
-    return found;
+    await this.refuseIfSpent(allowances);
+    if (found !== undefined) return found;
+
+    const [fromAddress] = await Promise.all(Array.from(allowances.keys(), (key) => this.failures.penalty(key)));
+    if (fromAddress && fromAddress.consumedPoints > FROM_ADDRESS.warned) throw throttled(fromAddress);
+    return undefined;
+  }
+
+  private async refuseIfSpent(allowances: Map<string, number>): Promise<void> {
+    for (const [key, allowed] of allowances) {
+      const count = await this.failures.get(key);
+      if (count && count.consumedPoints >= allowed && count.msBeforeNext > 0) throw throttled(count);
+    }
   }
 }

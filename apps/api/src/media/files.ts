@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { LIMITS, MEDIA_TYPES, type OpenUpload } from '@fleetlog/shared';
 import type { Membership } from '../accounts/sessions';
-import { inBatches } from '../database/batches';
+import { anyOf } from '../database/keys';
 import type { Database, Tables } from '../database/tables';
 import { Refusal } from '../http/problems';
 
@@ -26,15 +26,13 @@ export function findFile(database: Database, teamId: string, id: string): Promis
 }
 
 export async function wholeFilesAmong(database: Database, teamId: string, ids: string[]): Promise<Set<string>> {
-  const files = await inBatches(ids, (batch) =>
-    database
-      .selectFrom('files')
-      .select('id')
-      .where('team_id', '=', teamId)
-      .where('id', 'in', batch)
-      .whereRef('received_bytes', '=', 'size_bytes')
-      .execute(),
-  );
+  const files = await database
+    .selectFrom('files')
+    .select('id')
+    .where('team_id', '=', teamId)
+    .where('id', 'in', anyOf(ids))
+    .whereRef('received_bytes', '=', 'size_bytes')
+    .execute();
   return new Set(files.map(({ id }) => id));
 }
 

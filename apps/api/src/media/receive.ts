@@ -2,9 +2,11 @@ import { constants } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { Readable } from 'node:stream';
+import { withFileArrived } from '@fleetlog/shared';
+import type { Database } from '../database/tables';
 import { makeFolder, syncFolder } from '../disk';
 import { Refusal } from '../http/problems';
-import { announceFile } from '../sync/awaited-files';
+import { Entries } from '../sync/entries';
 import { History } from '../sync/history';
 import { blocksOf } from './blocks';
 import type { ByteRange } from './content-range';
@@ -29,6 +31,13 @@ async function writeDurably(path: string, offset: number, block: Buffer): Promis
   if (isNew) await syncFolder(dirname(path));
 }
 
+/** The team's lock settles a race with a push: either the push finds the file whole, or this finds its record. */
+async function announceFile(transaction: Database, file: StoredFile): Promise<void> {
+  const history = await History.lock(transaction, file.team_id);
+  const records = await new Entries(transaction, file.team_id).recordsAwaiting(file.id);
+  await history.append(records.map(({ entity, data }) => ({ entity, data: withFileArrived(data, file.id) })));
+}
+
 /**
  * Moving the count locks the file's row, so of two senders at one offset, on any servers, only one writes.
  * The count commits after the bytes are on disk, and counted bytes are never written again.
@@ -51,7 +60,7 @@ function storeBlock(
     if (numUpdatedRows === 0n) throw wrongOffset(await findFile(transaction, file.team_id, file.id));
 
     await writeDurably(filePath(mediaDir, file), offset, block);
-    if (received_bytes === file.size_bytes) await announceFile(await History.lock(transaction, file.team_id), file.id);
+    if (received_bytes === file.size_bytes) await announceFile(transaction, file);
   });
 }
 

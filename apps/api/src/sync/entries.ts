@@ -1,33 +1,42 @@
 import type { Change, Entity } from '@fleetlog/shared';
-import { inBatches } from '../database/batches';
+import type { SelectQueryBuilder } from 'kysely';
+import { anyOf, teamKey } from '../database/keys';
 import type { Database, Tables } from '../database/tables';
 
 /** A pull drains the first lane before the second, so units arrive ahead of their records. */
 export const LANES = { units: 0, records: 1 } as const;
+const KINDS: Record<Entity, number> = { team: 0, member: 1, equipment: 2, installation: 3, comment: 4 };
 
-export type ChangeOf<Kind extends Entity> = Extract<Change, { entity: Kind }>;
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const ROWS_PER_STATEMENT = 1000;
+
+type ChangeOf<Kind extends Entity> = Extract<Change, { entity: Kind }>;
+type EntryQuery = SelectQueryBuilder<Tables, 'entries', { change: string }>;
 
 /** JSON spells out control characters and lone surrogates, which a database would refuse or merge. */
 function codeKey(code: string): string {
   return JSON.stringify(code);
 }
 
-function parentOf({ entity, data }: Change): string | null {
-  if (entity === 'comment') return data.installationId;
-  return entity === 'installation' && !data.deletedAt ? data.equipmentId : null;
+/** Enough of an id to narrow a search, and short enough for a full record's files to fit in an index row. */
+function fileHint(fileId: string): string {
+  return fileId.slice(-8);
 }
 
-function entryOf(teamId: string, position: number, change: Change): Tables['entries'] {
+function entryOf(team_key: number, position: number, change: Change): Tables['entries'] {
   const { entity, data } = change;
   const json = JSON.stringify(change);
+  const liveCode = entity === 'equipment' && !data.deletedAt ? data.qrValue : null;
+  const liveRecord = entity === 'installation' && !data.deletedAt ? data : undefined;
   return {
-    team_id: teamId,
-    entity,
+    team_key,
+    kind: KINDS[entity],
     id: data.id,
     lane: entity === 'installation' || entity === 'comment' ? LANES.records : LANES.units,
     position,
-    code: entity === 'equipment' && !data.deletedAt && data.qrValue !== null ? codeKey(data.qrValue) : null,
-    parent_id: parentOf(change),
+    code: liveCode === null ? null : codeKey(liveCode),
+    parent_id: entity === 'comment' ? data.installationId : (liveRecord?.equipmentId ?? null),
+    awaited: liveRecord?.awaitedFiles.map(fileHint).join() || null,
     bytes: Buffer.byteLength(json),
     change: json,
   };
@@ -40,75 +49,82 @@ export async function storeEntries(
   after: number,
   changes: Change[],
 ): Promise<number> {
+  const team = teamKey(teamId);
   const latest = new Map(changes.map((change) => [change.entity + change.data.id, change]));
-  const entries = Array.from(latest.values(), (change, index) => entryOf(teamId, after + index + 1, change));
+  const entries = Array.from(latest.values(), (change, index) => entryOf(team, after + index + 1, change));
 
   // The unique index is checked row by row, so units that swap codes must let go of them first.
-  const unitIds = entries.filter(({ entity }) => entity === 'equipment').map(({ id }) => id);
-  await inBatches(unitIds, (ids) =>
-    transaction
+  const unitIds = entries.filter(({ kind }) => kind === KINDS.equipment).map(({ id }) => id);
+  if (unitIds.length > 1) {
+    await transaction
       .updateTable('entries')
       .set({ code: null })
-      .where('team_id', '=', teamId)
-      .where('entity', '=', 'equipment')
-      .where('id', 'in', ids)
-      .execute(),
-  );
-  await inBatches(entries, (batch) =>
-    transaction
+      .where('team_key', '=', team)
+      .where('kind', '=', KINDS.equipment)
+      .where('id', 'in', anyOf(unitIds))
+      .execute();
+  }
+  for (let start = 0; start < entries.length; start += ROWS_PER_STATEMENT) {
+    await transaction
       .insertInto('entries')
-      .values(batch)
+      .values(entries.slice(start, start + ROWS_PER_STATEMENT))
       .onConflict((conflict) =>
-        conflict.columns(['team_id', 'entity', 'id']).doUpdateSet((row) => ({
+        conflict.columns(['team_key', 'kind', 'id']).doUpdateSet((row) => ({
           position: row.ref('excluded.position'),
           code: row.ref('excluded.code'),
           parent_id: row.ref('excluded.parent_id'),
+          awaited: row.ref('excluded.awaited'),
           bytes: row.ref('excluded.bytes'),
           change: row.ref('excluded.change'),
         })),
       )
-      .execute(),
-  );
+      .execute();
+  }
   return after + entries.length;
+}
+
+async function load<Kind extends Entity>(entity: Kind, query: EntryQuery): Promise<ChangeOf<Kind>[]> {
+  const changes = (await query.execute()).map(({ change }) => JSON.parse(change) as Change);
+  return changes.filter((change): change is ChangeOf<Kind> => change.entity === entity);
+}
+
+async function loadAny<Kind extends Entity>(
+  entity: Kind,
+  query: EntryQuery,
+  column: 'id' | 'code' | 'parent_id',
+  values: string[],
+): Promise<ChangeOf<Kind>[]> {
+  return values.length === 0 ? [] : load(entity, query.where(column, 'in', anyOf(values)));
 }
 
 /** Looks up one team's rows, many at a time. */
 export class Entries {
-  constructor(
-    private readonly database: Database,
-    private readonly teamId: string,
-  ) {}
+  private readonly all: EntryQuery;
+  private readonly recordLane: EntryQuery;
 
-  withIds<Kind extends Entity>(entity: Kind, ids: Iterable<string>): Promise<ChangeOf<Kind>[]> {
-    return this.find(entity, 'id', ids);
+  constructor(database: Database, teamId: string) {
+    this.all = database.selectFrom('entries').select('change').where('team_key', '=', teamKey(teamId));
+    this.recordLane = this.all.where('lane', '=', LANES.records).orderBy('position');
   }
 
-  holdersOf(codes: Iterable<string>): Promise<ChangeOf<'equipment'>[]> {
-    return this.find('equipment', 'code', Array.from(codes, codeKey));
+  withIds<Kind extends Entity>(entity: Kind, ids: string[]): Promise<ChangeOf<Kind>[]> {
+    return loadAny(entity, this.all.where('kind', '=', KINDS[entity]), 'id', ids);
   }
 
-  liveRecordsOf(unitIds: Iterable<string>): Promise<ChangeOf<'installation'>[]> {
-    return this.find('installation', 'parent_id', unitIds);
+  holdersOf(codes: string[]): Promise<ChangeOf<'equipment'>[]> {
+    return loadAny('equipment', this.all.where('code', 'is not', null), 'code', codes.map(codeKey));
+  }
+
+  liveRecordsOf(unitIds: string[]): Promise<ChangeOf<'installation'>[]> {
+    return loadAny('installation', this.recordLane, 'parent_id', unitIds);
   }
 
   commentsOn(recordId: string): Promise<ChangeOf<'comment'>[]> {
-    return this.find('comment', 'parent_id', [recordId]);
+    return load('comment', this.recordLane.where('parent_id', '=', recordId));
   }
 
-  private async find<Kind extends Entity>(
-    entity: Kind,
-    column: 'id' | 'code' | 'parent_id',
-    values: Iterable<string>,
-  ): Promise<ChangeOf<Kind>[]> {
-    const rows = await inBatches(new Set(values), (batch) =>
-      this.database
-        .selectFrom('entries')
-        .select('change')
-        .where('team_id', '=', this.teamId)
-        .where('entity', '=', entity)
-        .where(column, 'in', batch)
-        .execute(),
-    );
-    return rows.map(({ change }) => JSON.parse(change) as ChangeOf<Kind>);
+  async recordsAwaiting(fileId: string): Promise<ChangeOf<'installation'>[]> {
+    const likely = this.recordLane.where('awaited', 'is not', null).where('awaited', 'like', `%${fileHint(fileId)}%`);
+    return (await load('installation', likely)).filter(({ data }) => data.awaitedFiles.includes(fileId));
   }
 }

@@ -1,5 +1,6 @@
 import type { PullPage, PullQuery } from '@fleetlog/shared';
 import type { Membership } from '../accounts/sessions';
+import { teamKey } from '../database/keys';
 import type { Database } from '../database/tables';
 import { readCursor, readMark, writeCursor, type Cursor } from './cursor';
 import { LANES } from './entries';
@@ -13,6 +14,8 @@ interface Room {
 /** A page ends with the row that reaches either bound. */
 const PAGE: Room = { rows: 1000, bytes: 1024 * 1024 };
 
+type StoredPage = Omit<PullPage, 'changes'> & { changes: string[] };
+
 interface Stretch {
   changes: string[];
   /** Where to go on from, if the page filled before the lane ended. */
@@ -23,7 +26,7 @@ interface Stretch {
 async function readLane(snapshot: Database, teamId: string, lane: number, after: number, room: Room): Promise<Stretch> {
   const ahead = snapshot
     .selectFrom('entries')
-    .where('team_id', '=', teamId)
+    .where('team_key', '=', teamKey(teamId))
     .where('lane', '=', lane)
     .where('position', '>', after)
     .orderBy('position');
@@ -54,17 +57,17 @@ async function beginFirstPull(snapshot: Database, teamId: string): Promise<Omit<
   const { total } = await snapshot
     .selectFrom('entries')
     .select((row) => row.fn.countAll<number>().as('total'))
-    .where('team_id', '=', teamId)
+    .where('team_key', '=', teamKey(teamId))
     .executeTakeFirstOrThrow();
   return { units: 0, records: 0, progress: { sent: 0, total } };
 }
 
 /** Rows are stored as the JSON that is sent, so a page is joined and never parsed. */
-function pageJson(rest: Omit<PullPage, 'changes'>, changes: string[]): string {
+export function pageJson({ changes, ...rest }: StoredPage): string {
   return `${JSON.stringify(rest).slice(0, -1)},"changes":[${changes.join(',')}]}`;
 }
 
-async function readPage(snapshot: Database, teamId: string, since: Cursor | undefined): Promise<string> {
+async function readPage(snapshot: Database, teamId: string, since: Cursor | undefined): Promise<StoredPage> {
   const head = await snapshot
     .selectFrom('teams')
     .select(['position', 'stamp'])
@@ -85,17 +88,16 @@ async function readPage(snapshot: Database, teamId: string, since: Cursor | unde
     records: records.stoppedAt ?? head.position,
     progress,
   });
-  return pageJson({ cursor, hasMore, firstSync: progress && { unitsComplete, ...progress } }, changes);
+  return { changes, cursor, hasMore, firstSync: progress && { unitsComplete, ...progress } };
 }
 
-/** The next page for a member, as JSON. */
-export async function pull(database: Database, { teamId, head }: Membership, query: PullQuery): Promise<string> {
+export async function pull(database: Database, { teamId, head }: Membership, query: PullQuery): Promise<StoredPage> {
   const since = query.since ? readCursor(query.since) : undefined;
   if (since) await requireInHistory(database, teamId, head, since.head);
   if (query.seen) await requireInHistory(database, teamId, head, readMark(query.seen));
 
   if (since?.units === head.position && since.records === head.position) {
-    return pageJson({ cursor: writeCursor(since), hasMore: false }, []);
+    return { changes: [], cursor: writeCursor(since), hasMore: false };
   }
   return database
     .transaction()

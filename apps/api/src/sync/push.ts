@@ -9,10 +9,10 @@ import {
   type PushAnswer,
   type PushResult,
 } from '@fleetlog/shared';
+import { z } from 'zod';
 import type { Membership } from '../accounts/sessions';
 import type { Database } from '../database/tables';
 import { wholeFilesAmong } from '../media/files';
-import { noteAwaitedFiles } from './awaited-files';
 import { readMark, writeMark } from './cursor';
 import { Entries } from './entries';
 import { requireInHistory, writeAsMember } from './history';
@@ -27,9 +27,11 @@ interface Item {
   fault?: string;
 }
 
+const compiledEditSchema = z.compile(editSchema, { strict: true });
+
 function readItem(sent: unknown): Item {
   const id = sent instanceof Object && 'id' in sent && typeof sent.id === 'string' ? sent.id : '';
-  const { data: edit, error } = editSchema.safeParse(sent);
+  const { data: edit, error } = compiledEditSchema.safeParse(sent);
   if (edit) return { id, key: edit.id, edit };
   return { id, key: idSchema.safeParse(id).data ?? '', fault: describeIssues(error.issues) };
 }
@@ -78,7 +80,6 @@ export function push(
     });
 
     await history.append(writes);
-    await noteAwaitedFiles(history, writes);
     await storeReceipts(transaction, teamId, issued);
     return { results, mark: writeMark(history.team) };
   });

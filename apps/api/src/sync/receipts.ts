@@ -6,7 +6,8 @@ import {
   type PushResult,
   type Verdict,
 } from '@fleetlog/shared';
-import { inBatches } from '../database/batches';
+import { sql } from 'kysely';
+import { anyOf, teamKey } from '../database/keys';
 import type { Database } from '../database/tables';
 
 /** What became of an item that was applied or, if it has a code, met a conflict. */
@@ -30,22 +31,19 @@ export function resultOf(id: string, { version, code, copies = [] }: Receipt, le
 }
 
 export async function findReceipts(database: Database, teamId: string, ids: string[]): Promise<Map<string, Receipt>> {
-  const rows = await inBatches(ids, (batch) =>
-    database
-      .selectFrom('receipts')
-      .select(['item_id', 'outcome'])
-      .where('team_id', '=', teamId)
-      .where('item_id', 'in', batch)
-      .execute(),
-  );
+  const rows = await database
+    .selectFrom('receipts')
+    .select(['item_id', 'outcome'])
+    .where('team_key', '=', teamKey(teamId))
+    .where('item_id', 'in', anyOf(ids))
+    .execute();
   return new Map(rows.map(({ item_id, outcome }) => [item_id, JSON.parse(outcome) as Receipt]));
 }
 
 export async function storeReceipts(database: Database, teamId: string, receipts: Map<string, Receipt>): Promise<void> {
-  await inBatches(receipts, (batch) =>
-    database
-      .insertInto('receipts')
-      .values(batch.map(([item_id, receipt]) => ({ team_id: teamId, item_id, outcome: JSON.stringify(receipt) })))
-      .execute(),
-  );
+  const outcomes = Array.from(receipts, ([id, receipt]) => `${JSON.stringify(id)}:${JSON.stringify(receipt)}`);
+  await sql`
+    insert into receipts (team_key, item_id, outcome)
+    select ${teamKey(teamId)}, key, value from json_each(${`{${outcomes.join()}}`})
+  `.execute(database);
 }

@@ -4,7 +4,7 @@ import type { FastifyReply } from 'fastify';
 import type { Database } from '../database/tables';
 import { membershipOf } from '../http/access';
 import type { Api } from '../http/api';
-import { pull } from './pull';
+import { pageJson, pull } from './pull';
 import { push } from './push';
 
 const PUSH_BYTES = 16 * 1024 * 1024;
@@ -18,11 +18,17 @@ const PUSH = {
 };
 
 export async function addSyncRoutes(scope: Api, database: Database): Promise<void> {
-  await scope.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'], zlibOptions: { level: 3 } });
+  await scope.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    zlibOptions: { level: 3, chunkSize: 64 * 1024 },
+  });
 
   scope.get('/sync', { schema: PULL }, async (request, reply: FastifyReply) => {
     const page = await pull(database, membershipOf(request), request.query);
-    return reply.type('application/json').send(page);
+    // With this, a client can ask for the next page before it has read this one.
+    if (page.hasMore) void reply.header('next-cursor', page.cursor);
+    return reply.type('application/json').send(Buffer.from(pageJson(page)));
   });
 
   scope.post('/sync/push', { schema: PUSH, bodyLimit: PUSH_BYTES }, async (request, reply) => {

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { INVITE_ALPHABET, INVITE_LENGTH, type Team } from '@fleetlog/shared';
+import { teamKey } from '../database/keys';
 import type { Database } from '../database/tables';
 import { History } from '../sync/history';
 
@@ -22,7 +23,7 @@ export async function insertTeam(transaction: Database, name: string): Promise<H
   const invite_code = await unusedInviteCode(transaction);
   await transaction
     .insertInto('teams')
-    .values({ id, name, invite_code, created_at: new Date().toISOString(), position: 0, stamp: '' })
+    .values({ id, key: teamKey(id), name, invite_code, created_at: new Date().toISOString(), position: 0, stamp: '' })
     .execute();
   const history = await History.lock(transaction, id);
   await history.append([{ entity: 'team', data: teamOf(history) }]);

@@ -3,6 +3,7 @@ import { sql, type Kysely, type Migration } from 'kysely';
 const STATEMENTS = [
   sql`create table teams (
     id text not null primary key,
+    key bigint not null unique,
     name text not null,
     invite_code text not null unique,
     created_at text not null,
@@ -37,25 +38,28 @@ const STATEMENTS = [
     primary key (team_id, position)
   )`,
   sql`create table entries (
-    team_id text not null,
-    entity text not null,
+    team_key bigint not null,
+    kind smallint not null,
     id text not null,
     lane smallint not null,
     position bigint not null,
     code text,
     parent_id text,
+    awaited text,
     bytes integer not null,
     change text not null,
-    primary key (team_id, entity, id)
+    primary key (team_key, kind, id)
   )`,
-  sql`create index entries_in_pull_order on entries (team_id, lane, position, bytes)`,
-  sql`create unique index one_holder_per_code on entries (team_id, entity, code) where code is not null`,
-  sql`create index entries_by_parent on entries (team_id, entity, parent_id) where parent_id is not null`,
+  sql`create unique index one_holder_per_code on entries (team_key, code) where code is not null`,
+  // These two grow at one end only, so a push dirties a few of their pages and not one for each row.
+  // The rare search by parent or by awaited file reads through the index instead.
+  sql`create index entries_in_pull_order on entries (team_key, lane, position, bytes, parent_id)`,
+  sql`create index entries_awaiting_files on entries (team_key, lane, position, awaited) where awaited is not null`,
   sql`create table receipts (
-    team_id text not null,
+    team_key bigint not null,
     item_id text not null,
     outcome text not null,
-    primary key (team_id, item_id)
+    primary key (team_key, item_id)
   )`,
   sql`create table files (
     team_id text not null,
@@ -65,12 +69,6 @@ const STATEMENTS = [
     size_bytes integer not null,
     received_bytes integer not null,
     primary key (team_id, id)
-  )`,
-  sql`create table awaited_files (
-    team_id text not null,
-    file_id text not null,
-    record_id text not null,
-    primary key (team_id, file_id, record_id)
   )`,
   sql`create table share_links (
     token_hash text not null primary key,
