@@ -53,6 +53,7 @@ export default defineConfig([
       ],
     },
   },
+  { files: ['apps/mobile/test/phone/**'], languageOptions: { globals: globals.jest } },
   mayNotImport('packages/shared', ['@fleetlog/*', 'node:*', 'axios', ...REACT]),
   mayNotImport('packages/sync', ['@fleetlog/api', '@fleetlog/mobile', 'node:*', ...REACT]),
   mayNotImport('apps/api', ['@fleetlog/sync', '@fleetlog/mobile', ...REACT]),

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { color } from '@/theme';
 import { labelScreens } from './label-screens';
@@ -9,7 +10,7 @@ import { Tabs } from './Tabs';
 import { unitScreens } from './unit-screens';
 
 // On a phone this is the default. In a browser it takes the tabs that are not in front out of the keyboard's path.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const screens = { Tabs, ...unitScreens, ...labelScreens, ...recordScreens };

@@ -1,0 +1,1 @@
+globalThis.nodeFetch = globalThis.fetch;
