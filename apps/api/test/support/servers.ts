@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { readSettings, startServer } from '@fleetlog/api';
+import { backUp, readSettings, startServer } from '@fleetlog/api';
 import { build } from 'esbuild';
 import pg from 'pg';
 import { afterAll } from 'vitest';
@@ -31,19 +31,27 @@ async function asSuperuser(statement) {
 }
 
 /** The settings of a server with nothing in it: on PostgreSQL if TEST_DATABASE_URL is set. */
-export async function freshEnvironment(extra = {}) {
+export async function freshEnvironment(extra = {}, template = 'template0') {
   const environment = { PORT: '0', DATA_DIR: await tempFolder(), ...extra };
   if (!POSTGRES) return environment;
   const name = `fleetlog_test_${randomUUID().replaceAll('-', '')}`;
-  await asSuperuser(`create database ${name} template template0 encoding 'UTF8'`);
+  await asSuperuser(`create database ${name} template ${template} encoding 'UTF8'`);
   cleanUps.push(() => asSuperuser(`drop database ${name} with (force)`));
   return { ...environment, DATABASE_URL: Object.assign(new URL(POSTGRES), { pathname: name }).href };
 }
 
+/** The settings of a server restored from a copy of a stopped one's database. */
+export async function copyOf(environment) {
+  if (POSTGRES) return freshEnvironment({}, new URL(environment.DATABASE_URL).pathname.slice(1));
+  const copy = await freshEnvironment();
+  await backUp(readSettings(environment), copy.DATA_DIR);
+  return copy;
+}
+
 /** A server in the test's own process. */
-export async function serve(environment?) {
+export async function serve(environment?, webDir?) {
   const settings = readSettings(environment ?? (await freshEnvironment()));
-  const server = await startServer({ ...settings, webDir: environment?.webDir });
+  const server = await startServer({ ...settings, webDir });
   let closing;
   const close = () => (closing ??= server.close());
   cleanUps.push(close);
