@@ -1,0 +1,2 @@
+export * from './record-document';
+export * from './record-wording';
