@@ -1,0 +1,4 @@
+import type { ShareFile } from './share.types';
+
+export const shareFile: ShareFile = ({ uri, name }) =>
+  Promise.resolve(Object.assign(document.createElement('a'), { href: uri, download: name }).click());
