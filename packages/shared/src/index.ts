@@ -20,4 +20,5 @@ export * from './wire/problems';
 export * from './wire/pull';
 export * from './wire/push';
 export * from './wire/share-links';
+export { lastEditBy, type EditStamps } from './rules/edit-stamps';
 export { mayChangeRecord, withFileArrived } from './rules/record-rules';

@@ -15,14 +15,26 @@ export function dropNul(text: string): string {
 
 const PLAIN_ASCII = /^[ -~]*$/;
 
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode gives each script's digits in an unbroken run from zero. */
+function asAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let before = 0;
+  while (DIGIT.test(String.fromCodePoint(codePoint - before - 1))) before++;
+  return String(before % 10);
+}
+
 /** Letters and digits only, without case or accents: what two spellings of one number share. */
 export function looseKey(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.toLowerCase().replace(/[^a-z0-9]/g, '');
   // Going through upper case also joins ı with i and ß with ss.
   return text
     .normalize('NFKD')
+    .toLowerCase()
     .toUpperCase()
     .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/(?![0-9])\p{Nd}/gu, asAsciiDigit)
     .toLowerCase()
     .replaceAll('ς', 'σ');
 }

@@ -14,3 +14,4 @@ export const changeSchema = z.discriminatedUnion('entity', [
 ]);
 export type Change = z.output<typeof changeSchema>;
 export type Entity = Change['entity'];
+export type RowOf<Kind extends Entity> = { [Each in Change as Each['entity']]: Each['data'] }[Kind];

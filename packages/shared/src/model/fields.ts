@@ -18,5 +18,9 @@ export const stampFields = {
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
   updatedBy: z.string(),
+  earlierEdits: z
+    .record(z.string(), z.iso.datetime())
+    .optional()
+    .describe('By user id, when each earlier editor last changed it. A phone tells from this what a restore took.'),
   deletedAt: z.iso.datetime().nullable(),
 };

@@ -86,13 +86,21 @@ export const installationSchema = recordContentSchema.extend({
 });
 export type Installation = z.output<typeof installationSchema>;
 
+// These two run several times for each record of a push, and `flatMap` is several times slower.
 export function mediaOf(record: { steps: Step[] }): Media[] {
-  return record.steps.flatMap((step) => step.media);
+  const media: Media[] = [];
+  for (const step of record.steps) for (const item of step.media) media.push(item);
+  return media;
 }
 
 /** Each photo, video and small picture is a file of its own. */
 export function fileIdsOf(record: { steps: Step[] }): string[] {
-  return mediaOf(record).flatMap(({ id, thumbnailId }) => (thumbnailId ? [thumbnailId, id] : [id]));
+  const ids: string[] = [];
+  for (const { id, thumbnailId } of mediaOf(record)) {
+    if (thumbnailId) ids.push(thumbnailId);
+    ids.push(id);
+  }
+  return ids;
 }
 
 export function contentOf(record: Installation): RecordContent {
@@ -102,6 +110,7 @@ export function contentOf(record: Installation): RecordContent {
     createdAt,
     updatedAt,
     updatedBy,
+    earlierEdits,
     deletedAt,
     authorId,
     status,

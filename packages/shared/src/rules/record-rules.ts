@@ -1,9 +1,10 @@
 import type { Change } from '../model/change';
 import type { CommentPayload } from '../model/comment';
 import { fileIdsOf, type Installation, type RecordContent } from '../model/installation';
+import { nextStamps, touched } from './edit-stamps';
 import type { Ledger } from './ledger';
 import { submitObstacles } from './submit-rules';
-import { applied, conflict, invalid, rejected, touched, type Occasion, type Verdict } from './verdict';
+import { applied, conflict, invalid, rejected, type Occasion, type Verdict } from './verdict';
 
 type Editor = Pick<Occasion, 'userId' | 'isAdmin'>;
 
@@ -70,9 +71,8 @@ export function judgeRecordEdit(
     awaitedFiles,
     version: version + 1,
     createdAt: current?.createdAt ?? occasion.now,
-    updatedAt: occasion.now,
-    updatedBy: occasion.userId,
     deletedAt: null,
+    ...nextStamps(current, occasion),
   };
   return { status: 'applied', writes: [recordChange(record)], version: record.version };
 }

@@ -1,8 +1,9 @@
 import type { Change } from '../model/change';
 import type { Equipment, EquipmentPayload } from '../model/equipment';
 import { judgeClaim } from '../qr/claim';
+import { nextStamps, touched } from './edit-stamps';
 import type { Ledger } from './ledger';
-import { applied, conflict, rejected, touched, type Occasion, type Verdict } from './verdict';
+import { applied, conflict, rejected, type Occasion, type Verdict } from './verdict';
 
 function unitChanges(...units: (Equipment | undefined)[]): Change[] {
   return units.flatMap((data): Change[] => (data ? [{ entity: 'equipment', data }] : []));
@@ -10,25 +11,23 @@ function unitChanges(...units: (Equipment | undefined)[]): Change[] {
 
 function newUnit(id: string, { name, type }: EquipmentPayload, occasion: Occasion): Equipment | undefined {
   if (name === undefined || type === undefined) return undefined;
-  return touched(
-    {
-      id,
-      teamId: occasion.teamId,
-      name,
-      type,
-      fleetNumber: null,
-      make: null,
-      model: null,
-      serialNumber: null,
-      qrValue: null,
-      refusedQrValues: [],
-      mergedInto: null,
-      createdBy: occasion.userId,
-      createdAt: occasion.now,
-      deletedAt: null,
-    },
-    occasion,
-  );
+  return {
+    id,
+    teamId: occasion.teamId,
+    name,
+    type,
+    fleetNumber: null,
+    make: null,
+    model: null,
+    serialNumber: null,
+    qrValue: null,
+    refusedQrValues: [],
+    mergedInto: null,
+    createdBy: occasion.userId,
+    createdAt: occasion.now,
+    deletedAt: null,
+    ...nextStamps(undefined, occasion),
+  };
 }
 
 export function judgeUnitEdit(ledger: Ledger, id: string, payload: EquipmentPayload, occasion: Occasion): Verdict {

@@ -56,10 +56,3 @@ export function conflict(code: ConflictCode, copies: Change[], writes: Change[] 
 export function applied(writes: Change[]): Verdict {
   return { status: 'applied', writes };
 }
-
-export function touched<Row extends object>(
-  row: Row,
-  { now, userId }: Occasion,
-): Row & { updatedAt: string; updatedBy: string } {
-  return { ...row, updatedAt: now, updatedBy: userId };
-}

@@ -18,6 +18,7 @@ export const PROBLEMS = {
   'history-gone': [410, 'The server was restored from a backup. Pull again from the start.'],
   'too-large': [413, 'The request is too large.'],
   'unsupported-type': [415, 'The server does not take this type of content.'],
+  'bad-range': [416, 'The file has no such range of bytes.'],
   throttled: [429, 'Too many attempts. Wait a few minutes and try again.'],
   'server-error': [500, 'The server failed. Try again.'],
 } as const satisfies Record<string, readonly [number, string]>;
