@@ -42,7 +42,8 @@ export class Engine {
   /** Resolves as soon as a scan can be answered. The history loads behind it, and then the first sync starts. */
   static async open(ports: EnginePorts): Promise<Engine> {
     const disk = await Disk.open(ports.storage, new StorageKeys(ports.user));
-    const engine = new Engine(ports, disk, ...(await Promise.all([Cache.open(disk), Outbox.open(disk)])));
+    const cache = await Cache.open(disk);
+    const engine = new Engine(ports, disk, cache, await Outbox.open(disk, cache.confirmedAtStart));
     await Promise.all([engine.attempts.load(), engine.captures.load()]);
     await engine.replica.load('units');
     engine.stopListening = ports.onWake(engine.syncSoon);

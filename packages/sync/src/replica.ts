@@ -55,9 +55,16 @@ export class Replica {
     };
   }
 
-  /** Resolves once the edits are on disk. If the rules refuse one, none is stored, and the error says why. */
-  save(...intents: Intent[]): Promise<void> {
-    return this.saveItems(() => intents.map((intent) => this.itemFor(intent))).then(this.events.onWork);
+  save(intent: Intent): Promise<void> {
+    return this.saveAll(() => [intent]);
+  }
+
+  /**
+   * Resolves once the edits are on disk. If the rules refuse one, none is stored, and the error says why.
+   * `intend` is called when all earlier saves show.
+   */
+  saveAll(intend: () => Intent[]): Promise<void> {
+    return this.saveItems(() => intend().map((intent) => this.itemFor(intent))).then(this.events.onWork);
   }
 
   saveItems(build: () => OutboxItem[], isTolerated: (verdict: Verdict) => boolean = () => false): Promise<void> {
@@ -67,10 +74,10 @@ export class Replica {
         const verdict = this.overlay.judge(item);
         if (verdict.status !== 'applied' && !isTolerated(verdict)) throw new Error(verdict.detail);
       }
-      const overwrites = items.some(({ edit }) => this.outbox.get(edit.id));
       await this.outbox.add(items);
-      if (overwrites) return this.rebase();
-      for (const item of items) this.overlay.lay(item);
+      const newest = this.outbox.items().slice(-items.length);
+      if (items.some((item, index) => item !== newest[index])) return this.rebase();
+      this.overlay.layAll(items);
       this.events.onChanged();
     });
   }
@@ -81,7 +88,7 @@ export class Replica {
     try {
       change?.();
     } finally {
-      for (const item of this.outbox.items()) if (!item.refusal) this.overlay.lay(item);
+      this.overlay.layAll(this.outbox.items());
       this.events.onChanged();
     }
   }
@@ -105,6 +112,18 @@ export class Replica {
         if (this.cache.isWasteful(shelf, liveRows)) this.rewrite(shelf);
       }
     });
+  }
+
+  /** Stores what was received. The outbox goes first: after a restore, the old cache is the only other copy of its work. */
+  async store(): Promise<void> {
+    const confirmed = this.outbox.confirmedIds();
+    const isStored = await this.outbox.flush().then(
+      () => this.cache.commit(confirmed),
+      () => false,
+    );
+    // The server has these, so on a full device they are the room that can be had.
+    await this.outbox.removeConfirmed();
+    if (confirmed.length > 0 && (!isStored || this.cache.isShortOfRoom)) await this.store();
   }
 
   /** Only within `rebase`, while the ledger holds no pending edit. */

@@ -48,6 +48,9 @@ export class OpenRecord {
 
   private itemFor(content: RecordContent): OutboxItem {
     const item = this.replica.itemFor({ ...recordEdit(this.id, content, this.version), id: this.editId });
-    return { ...item, after: this.after, position: this.replica.outbox.get(this.editId)?.position ?? item.position };
+    const earlier = this.replica.outbox.get(this.editId);
+    // It keeps its place in the queue, unless it moved to a unit whose creation may be further back.
+    const keepsPlace = earlier && item.parents.every((unitId) => earlier.parents.includes(unitId));
+    return { ...item, after: this.after, position: keepsPlace ? earlier.position : item.position };
   }
 }

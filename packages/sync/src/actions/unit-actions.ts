@@ -54,8 +54,12 @@ export class UnitActions {
 
   /** Gives a fresh code to each of these units that has none. */
   generateCodes(unitIds: string[]): Promise<void> {
-    const bare = unitIds.filter((id) => this.replica.ledger.units.get(id)?.qrValue === null);
-    return this.replica.save(...bare.map((id) => unitEdit(id, claimFor(undefined, { value: this.newCode() }))));
+    const isBare = (unit: Equipment | undefined): boolean => unit?.qrValue === null && !unit.deletedAt;
+    return this.replica.saveAll(() =>
+      [...new Set(unitIds)]
+        .filter((id) => isBare(this.replica.ledger.units.get(id)))
+        .map((id) => unitEdit(id, claimFor(undefined, { value: this.newCode() }))),
+    );
   }
 
   dismissRefusedCode(unitId: string, value: string): Promise<void> {

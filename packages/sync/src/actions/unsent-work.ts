@@ -40,7 +40,7 @@ function describe(edit: Edit, ledger: Ledger): Pick<UnsentWork, 'heading' | 'tex
   }
 }
 
-export function unsentWorkOf(items: OutboxItem[], ledger: Ledger): UnsentWork[] {
+export function unsentWorkOf(items: readonly OutboxItem[], ledger: Ledger): UnsentWork[] {
   return items.flatMap(({ edit, refusal }) => {
     if (!refusal) return [];
     const isUpsert = edit.op === 'upsert';
@@ -59,9 +59,13 @@ export class UnsentActions {
 
   sendAgain(ids: string[]): Promise<void> {
     const items = this.setAside(ids);
+    // If its owner has sent a unit again by now, this device's older copy must not overwrite it.
+    const lacking = items.filter(
+      ({ edit, isTeammatesUnit }) => !isTeammatesUnit || !this.replica.ledger.units.has(edit.entityId),
+    );
     return this.exchange(
       items,
-      items.map(({ refusal, ...item }) => item),
+      lacking.map(({ refusal, ...item }) => item),
     );
   }
 

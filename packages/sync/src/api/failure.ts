@@ -18,7 +18,7 @@ export function failedWith(error: unknown, ...codes: FailureCode[]): boolean {
 
 /** Error answers and time-outs use up an item's attempts. No signal is not the item's fault. */
 export function usesAnAttempt(error: unknown): boolean {
-  return !failedWith(error, 'unreachable', 'session-refused', 'history-gone');
+  return !failedWith(error, 'unreachable', 'session-refused', 'history-gone', 'bad-cursor');
 }
 
 export function messageOf(error: unknown): string {

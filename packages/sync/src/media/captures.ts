@@ -17,7 +17,7 @@ export interface Capture extends NewCapture {
 
 /** The files made on this device. Whether one needs uploading is read from the records that await it. */
 export class Captures {
-  private captures: Capture[] = [];
+  private readonly byId = new Map<string, Capture>();
 
   constructor(
     private readonly disk: Disk,
@@ -26,33 +26,38 @@ export class Captures {
   ) {}
 
   async load(): Promise<void> {
-    this.captures = await this.disk.readMany<Capture>(this.disk.foundUnder(this.disk.keys.captures));
+    const stored = await this.disk.readMany<Capture>(this.disk.foundUnder(this.disk.keys.captures));
+    for (const capture of stored) this.byId.set(capture.id, capture);
   }
 
   async add(files: NewCapture[]): Promise<void> {
     const captures = files.map((file) => ({ ...file, keptAt: this.replica.ports.clock.now() }));
     await this.disk.save(captures.map((capture) => [this.disk.keys.captures + capture.id, capture]));
-    this.captures.push(...captures);
+    for (const capture of captures) this.byId.set(capture.id, capture);
   }
 
   awaited(): Capture[] {
-    return this.captures.filter(({ id }) => this.replica.ledger.recordsByAwaitedFile.countUnder(id) > 0);
+    return [...this.byId.values()].filter(({ id }) => this.replica.ledger.recordsByAwaitedFile.countUnder(id) > 0);
   }
 
   /** The server's own copy of a record says that it lacks this file. */
   isAwaitedByServer(fileId: string): boolean {
     const { ledger, overlay } = this.replica;
-    return ledger.recordsByAwaitedFile.rowsUnder(fileId).some(({ id }) => {
-      const confirmed = overlay.confirmed('installation', id);
-      return confirmed?.entity === 'installation' && confirmed.data.awaitedFiles.includes(fileId);
-    });
+    const records = ledger.recordsByAwaitedFile.rowsUnder(fileId);
+    return records.some(({ id }) => overlay.confirmed('installation', id)?.awaitedFiles.includes(fileId));
+  }
+
+  /** Some record that awaits this file needs nothing more from this device. */
+  isLastOfItsRecord(fileId: string, uploaded: ReadonlySet<string>): boolean {
+    const records = this.replica.ledger.recordsByAwaitedFile.rowsUnder(fileId);
+    return records.some(({ awaitedFiles }) => awaitedFiles.every((id) => uploaded.has(id) || !this.byId.has(id)));
   }
 
   /** Frees the room of old originals. Only after a whole pull is it known that nothing awaits them. */
   async sweep(): Promise<void> {
     const { outbox, ports, openRecords } = this.replica;
     const oldest = Date.parse(ports.clock.now()) - KEEP_ORIGINALS_MS;
-    const old = this.captures.filter(({ keptAt }) => Date.parse(keptAt) < oldest);
+    const old = [...this.byId.values()].filter(({ keptAt }) => Date.parse(keptAt) < oldest);
     if (old.length === 0 || openRecords.length > 0) return;
 
     const unconfirmed = outbox
@@ -60,9 +65,9 @@ export class Captures {
       .filter(isRecordItem)
       .flatMap(({ edit }) => fileIdsOf(edit.payload));
     const needed = new Set([...unconfirmed, ...this.awaited().map(({ id }) => id)]);
-    const spent = new Set(old.filter(({ id }) => !needed.has(id)));
-    this.captures = this.captures.filter((capture) => !spent.has(capture));
+    const spent = old.filter(({ id }) => !needed.has(id));
+    for (const { id } of spent) this.byId.delete(id);
     for (const { id, isSmallPicture } of spent) if (!isSmallPicture) await this.files.remove(id);
-    await this.disk.remove([...spent].map(({ id }) => this.disk.keys.captures + id));
+    await this.disk.remove(spent.map(({ id }) => this.disk.keys.captures + id));
   }
 }

@@ -3,7 +3,7 @@ import type { EnginePorts } from '../ports';
 import { Rerunnable } from '../turns';
 
 const PARALLEL_DOWNLOADS = 4;
-const TRIES_PER_APP_START = 3;
+const TRIES = 3;
 
 /** Keeps every record's small pictures on the device, so that history and PDFs work with no signal. */
 export class SmallPictures {
@@ -60,7 +60,11 @@ export class SmallPictures {
       }
     }
     const failed = await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, () => this.downloadUntilOneFails()));
-    this.wanted = [...failed.flat().filter(({ tries }) => tries < TRIES_PER_APP_START), ...this.wanted];
+    for (const picture of failed.flat()) {
+      // One that is given up is wanted again with the next copy of its record, or the next app start.
+      if (picture.tries < TRIES) this.wanted.unshift(picture);
+      else known.delete(picture.id);
+    }
   }
 
   /** Newest first. Stopping at a failure keeps a lost signal from running through the whole list. */

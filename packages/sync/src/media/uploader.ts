@@ -17,7 +17,7 @@ export interface Upload {
 
 export interface UploaderEvents {
   onProgress: () => void;
-  /** A file is whole on the server, which may have completed a submission. */
+  /** A record's files are whole on the server, which may have completed a submission. */
   onUploaded: () => void;
   onCutOff: () => void;
 }
@@ -113,7 +113,7 @@ export class Uploader {
     }
     await this.noteOffset(id, offset);
     this.uploaded.add(id);
-    this.events.onUploaded();
+    if (this.captures.isLastOfItsRecord(id, this.uploaded)) this.events.onUploaded();
   }
 
   /** An upload that is still gaining ground is not failing. */

@@ -23,24 +23,27 @@ class Reach {
   }
 }
 
-/** The next items to push, in order. One that cannot go holds back only those that depend on it. */
-export function nextBatch(items: OutboxItem[], mayGo: (item: OutboxItem) => boolean): OutboxItem[] {
-  const batch: OutboxItem[] = [];
+/** The items that can go in one push, in order. One that cannot go holds back only those that depend on it. */
+export function readyItems(items: OutboxItem[], mayGo: (item: OutboxItem) => boolean): OutboxItem[] {
+  const ready: OutboxItem[] = [];
   const heldBack = new Reach();
   const editedRecords = new Set<string>();
-  let size = 0;
   for (const item of items) {
     // A second edit of a record stands or falls with the first, so it waits for that one's result.
     if (!mayGo(item) || heldBack.isNeededBy(item) || editedRecords.has(item.edit.entityId)) {
       heldBack.add(item);
       continue;
     }
-    batch.push(item);
     if (isRecordItem(item)) editedRecords.add(item.edit.entityId);
-    size += JSON.stringify(item.edit).length;
-    if (batch.length === LIMITS.pushItems || size > LARGEST_BATCH) break;
+    if (ready.push(item) === LIMITS.pushItems) break;
   }
-  return batch;
+  return ready;
+}
+
+export function firstBatchOf(ready: OutboxItem[]): OutboxItem[] {
+  let size = 0;
+  const end = ready.findIndex(({ edit }) => (size += JSON.stringify(edit).length) > LARGEST_BATCH);
+  return end < 0 ? ready : ready.slice(0, Math.max(1, end));
 }
 
 /** When a whole push fails, these use an attempt, and the rest wait behind them. */

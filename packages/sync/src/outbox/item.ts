@@ -17,6 +17,10 @@ export interface OutboxItem {
   after?: string;
   /** Set aside until the user decides what becomes of it. */
   refusal?: Refusal;
+  /** After a restore: this record edit takes in every copy that the server stamped up to this time. */
+  knownUpTo?: string;
+  /** After a restore: a teammate's unit, listed only because this user's records hang from it. */
+  isTeammatesUnit?: boolean;
 }
 
 export type RecordEdit = Extract<Edit, { entity: 'installation'; op: 'upsert' }>;
@@ -56,8 +60,13 @@ export function reachOf(edit: Edit, ledger: Ledger): Pick<OutboxItem, 'changes' 
   return { changes: [...present(entityId, qrTakenFrom), ...codeKeys(qrValue, qrWas)], parents: [] };
 }
 
+/** The same content, starting from another version of the record. */
+export function startingFrom(item: RecordItem, version: number): RecordItem {
+  return { ...item, edit: { ...item.edit, version }, after: undefined };
+}
+
 /** A record edit and every later one built on it. The `latest` hold all that the user still meant to keep. */
-export function lineageOf(root: RecordItem, items: OutboxItem[]): { all: RecordItem[]; latest: RecordItem[] } {
+export function lineageOf(root: RecordItem, items: readonly OutboxItem[]): { all: RecordItem[]; latest: RecordItem[] } {
   const all = [root];
   for (const item of items) {
     if (item.after && isRecordItem(item) && all.some(({ edit }) => edit.id === item.after)) all.push(item);

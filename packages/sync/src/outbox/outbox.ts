@@ -14,16 +14,20 @@ function byPosition(a: OutboxItem, b: OutboxItem): number {
 /** The user's work that no pull has confirmed yet, one storage key an item. */
 export class Outbox {
   private readonly byId = new Map<string, OutboxItem>();
+  private inOrder?: OutboxItem[];
+  /** No longer shown, but still on disk. */
+  private readonly confirmed = new Set<string>();
   private readonly unstored: Exchange[] = [];
   private readonly writes = new Turns();
   private lastPosition = 0;
 
   private constructor(private readonly disk: Disk) {}
 
-  static async open(disk: Disk): Promise<Outbox> {
+  static async open(disk: Disk, confirmedIds: string[]): Promise<Outbox> {
     const outbox = new Outbox(disk);
     const stored = await disk.readMany<OutboxItem>(disk.foundUnder(disk.keys.outbox));
-    outbox.applyInMemory({ removed: [], added: stored.sort(byPosition) });
+    outbox.applyInMemory({ removed: [], added: stored });
+    outbox.confirm(confirmedIds.filter((id) => outbox.byId.has(id)));
     const interrupted = await disk.read<Exchange>(disk.keys.journal);
     if (interrupted) {
       outbox.applyInMemory(interrupted);
@@ -32,12 +36,17 @@ export class Outbox {
     return outbox;
   }
 
-  items(): OutboxItem[] {
-    return [...this.byId.values()].sort(byPosition);
+  items(): readonly OutboxItem[] {
+    return (this.inOrder ??= [...this.byId.values()].sort(byPosition));
   }
 
   get(id: string): OutboxItem | undefined {
     return this.byId.get(id);
+  }
+
+  /** The items that exist in memory only, until a `flush` succeeds. */
+  unstoredItems(): Set<OutboxItem> {
+    return new Set(this.unstored.flatMap(({ added }) => added));
   }
 
   nextPosition(): number {
@@ -79,7 +88,23 @@ export class Outbox {
     });
   }
 
+  /** Pulled rows now reflect these items. They stay on disk until `removeConfirmed`, which follows storing those rows. */
+  confirm(ids: string[]): void {
+    this.applyInMemory({ removed: ids, added: [] });
+    for (const id of ids) this.confirmed.add(id);
+  }
+
+  confirmedIds(): string[] {
+    return [...this.confirmed];
+  }
+
+  async removeConfirmed(): Promise<void> {
+    await this.unstore(this.confirmedIds());
+    this.confirmed.clear();
+  }
+
   private applyInMemory({ removed, added }: Exchange): void {
+    this.inOrder = undefined;
     for (const id of removed) this.byId.delete(id);
     for (const item of added) {
       this.byId.set(item.edit.id, item);

@@ -1,69 +1,123 @@
-import { changedUnitFields, contentOf, type Equipment, type Installation, type Ledger } from '@fleetlog/shared';
+import {
+  changedUnitFields,
+  contentOf,
+  lastEditBy,
+  type CodeClaim,
+  type EditStamps,
+  type Entity,
+  type Equipment,
+  type Installation,
+  type RowOf,
+} from '@fleetlog/shared';
 import { recordEdit } from '../actions/open-record';
 import { commentEdit, recordDeletion } from '../actions/record-actions';
 import { claimFor, unitDeletion, unitEdit } from '../actions/unit-actions';
-import type { Intent } from '../outbox/item';
+import { isRecordItem, type Intent, type OutboxItem, type RecordItem } from '../outbox/item';
+import type { Overlay } from '../view/overlay';
 
-/** Versions alone cannot tell: a restored server counts through the same numbers again. */
-export function isSameEdit(a: Installation | undefined, b: Installation | undefined): boolean {
-  return a?.version === b?.version && a?.updatedAt === b?.updatedAt && a?.updatedBy === b?.updatedBy;
-}
-
-/** Only a copy from before ours may be overwritten. Against any other, version 0 conflicts, and both texts are kept. */
-export function versionToResendAt(ours: Installation | undefined, theirs: Installation | undefined): number {
-  return ours && theirs && theirs.updatedAt < ours.updatedAt ? theirs.version : 0;
-}
-
-function resendUnit(ours: Equipment, before: Ledger, after: Ledger): Intent[] {
-  const theirs = after.units.get(ours.id);
-  const holder = ours.qrValue === null ? undefined : after.unitsByCode.get(ours.qrValue);
-  // A link made since the restore is one that this user never saw, so the claim must not end it.
-  const predates = (unit: Equipment): boolean => unit.updatedAt <= (before.units.get(unit.id)?.updatedAt ?? '');
-  const claim = claimFor(theirs, {
-    value: ours.qrValue,
-    takenFrom: holder && predates(holder) ? holder.id : undefined,
-  });
-  if (theirs && !predates(theirs)) delete claim.qrWas;
-  const payload = { ...changedUnitFields(theirs, ours), ...claim };
-  return Object.keys(payload).length > 0 ? [unitEdit(ours.id, payload)] : [];
-}
+export type LostEdit = { intent: Intent } & Pick<OutboxItem, 'knownUpTo' | 'isTeammatesUnit'>;
 
 /**
- * The edits that would put back what this user did and a restored server lacks, in an order that applies.
- * A teammate's unit or record is among them when this user's work hangs from it.
+ * A restored server counts through the same versions again, so only its stamp tells whether a copy may be
+ * overwritten. Against one made since the restore, version 0 conflicts, and both texts are kept.
  */
-export function lostWork(before: Ledger, after: Ledger, userId: string): Intent[] {
-  const isLive = (recordId: string): boolean => !before.records.get(recordId)?.deletedAt;
-  const comments = [...before.comments.values()].filter(
-    ({ id, authorId, installationId }) => authorId === userId && !after.comments.has(id) && isLive(installationId),
-  );
+export function versionToResendAt(knownUpTo: string, theirs: Installation | undefined): number {
+  return theirs && theirs.updatedAt <= knownUpTo ? theirs.version : 0;
+}
 
-  const commented = new Set(comments.map(({ installationId }) => installationId));
-  const records = [...before.records.values()].filter((ours) => {
-    const theirs = after.records.get(ours.id);
-    if (ours.deletedAt || isSameEdit(ours, theirs)) return false;
-    const isBehind = !theirs || theirs.updatedAt < ours.updatedAt;
-    return ours.updatedBy === userId || (isBehind && ours.authorId === userId) || (!theirs && commented.has(ours.id));
-  });
+/** What this user did and a restored server lacks. Both overlays have the outbox laid over them. */
+export class LostWork {
+  private readonly recordItems: RecordItem[];
 
-  const recordedOn = new Set(records.map(({ equipmentId }) => equipmentId));
-  const units = [...before.units.values()].filter(({ id, deletedAt, updatedBy, createdBy }) => {
-    const isNeeded = !after.units.has(id) && (createdBy === userId || recordedOn.has(id));
-    return !deletedAt && (updatedBy === userId || isNeeded);
-  });
+  constructor(
+    private readonly before: Overlay,
+    private readonly after: Overlay,
+    outbox: readonly OutboxItem[],
+    private readonly userId: string,
+  ) {
+    this.recordItems = outbox.filter(isRecordItem);
+  }
 
-  const wasUndeleted = (ours: Equipment | Installation, theirs: Equipment | Installation | undefined): boolean =>
-    ours.updatedBy === userId && ours.deletedAt === ours.updatedAt && theirs?.deletedAt === null;
+  /** The edits that would put it back, in an order that applies. */
+  edits(): LostEdit[] {
+    const records = this.rowsBefore('installation').filter((record) => this.isLostRecord(record));
+    const contents = [...records, ...this.recordItems.map(({ edit }) => edit.payload)];
+    const recordedOn = new Set(contents.map(({ equipmentId }) => equipmentId));
+    return [
+      ...this.rowsBefore('equipment').flatMap((unit) => this.unitEdits(unit, recordedOn.has(unit.id))),
+      ...records.map((ours) => {
+        const version = versionToResendAt(ours.updatedAt, this.after.confirmed('installation', ours.id));
+        return { intent: recordEdit(ours.id, contentOf(ours), version), knownUpTo: ours.updatedAt };
+      }),
+      ...[...this.comments(), ...this.deletions()].map((intent) => ({ intent })),
+    ];
+  }
 
-  return [
-    ...units.flatMap((unit) => resendUnit(unit, before, after)),
-    ...records.map((ours) => recordEdit(ours.id, contentOf(ours), versionToResendAt(ours, after.records.get(ours.id)))),
-    ...comments.map((comment) => commentEdit(comment.id, comment)),
-    ...[...before.records.values()]
-      .filter((ours) => wasUndeleted(ours, after.records.get(ours.id)))
-      .map(({ id }) => recordDeletion(id)),
-    ...[...before.units.values()]
-      .filter((ours) => wasUndeleted(ours, after.units.get(ours.id)))
-      .map(({ id, mergedInto }) => unitDeletion(id, mergedInto && (before.survivorOf(id)?.id ?? mergedInto))),
-  ];
+  private rowsBefore<Kind extends Entity>(entity: Kind): RowOf<Kind>[] {
+    const rows = this.before.ledger.all(entity).map(({ data }) => this.before.confirmed(entity, data.id));
+    return rows.filter((row) => row !== undefined);
+  }
+
+  private lacksOwnEdit(ours: EditStamps, theirs: EditStamps | undefined): boolean {
+    const editedAt = lastEditBy(ours, this.userId);
+    return editedAt !== undefined && editedAt !== lastEditBy(theirs, this.userId);
+  }
+
+  private isLostRecord(ours: Installation): boolean {
+    const theirs = this.after.confirmed('installation', ours.id);
+    if (ours.deletedAt || !this.lacksOwnEdit(ours, theirs)) return false;
+    if (theirs && JSON.stringify(contentOf(theirs)) === JSON.stringify(contentOf(ours))) return false;
+    // An edit in the outbox holds the whole record: one built on this copy, or the very one that made it.
+    const madeFrom = ours.updatedBy === this.userId ? ours.version - 1 : ours.version;
+    return !this.recordItems.some(
+      ({ edit, refusal }) => edit.entityId === ours.id && edit.version >= madeFrom && !refusal,
+    );
+  }
+
+  private unitEdits(confirmed: Equipment, isRecordedOn: boolean): LostEdit[] {
+    const { id } = confirmed;
+    const [ours = confirmed, theirs] = [this.before.ledger.units.get(id), this.after.ledger.units.get(id)];
+    const isOwn = this.lacksOwnEdit(confirmed, this.after.confirmed('equipment', id));
+    if (confirmed.deletedAt || !(isOwn || (isRecordedOn && !theirs))) return [];
+
+    // What was blank here may have been filled in by someone since the restore.
+    const mayBlank = this.predatesRestore(id);
+    const fields = Object.entries(changedUnitFields(theirs, ours)).filter(([, value]) => value !== null || mayBlank);
+    const payload = { ...Object.fromEntries(fields), ...(!ours.deletedAt && this.claim(ours, theirs)) };
+    return Object.keys(payload).length > 0 ? [{ intent: unitEdit(id, payload), isTeammatesUnit: !isOwn }] : [];
+  }
+
+  /** A link made since the restore is one that this user never saw, so the claim must not end it. */
+  private claim({ id, qrValue: value }: Equipment, theirs: Equipment | undefined): CodeClaim {
+    if (value === theirs?.qrValue) return {};
+    const holder = value === null ? undefined : this.after.ledger.unitsByCode.get(value);
+    const takenFrom = holder && this.predatesRestore(holder.id) ? holder.id : undefined;
+    return claimFor(this.predatesRestore(id) ? theirs : undefined, { value, takenFrom });
+  }
+
+  private predatesRestore(unitId: string): boolean {
+    const [ours, theirs] = [this.before.confirmed('equipment', unitId), this.after.confirmed('equipment', unitId)];
+    return ours !== undefined && theirs !== undefined && theirs.updatedAt <= ours.updatedAt;
+  }
+
+  private comments(): Intent[] {
+    return this.rowsBefore('comment')
+      .filter(({ id, authorId }) => authorId === this.userId && !this.after.ledger.comments.has(id))
+      .filter(({ installationId }) => !this.before.confirmed('installation', installationId)?.deletedAt)
+      .map((comment) => commentEdit(comment.id, comment));
+  }
+
+  private deletions(): Intent[] {
+    const undone = <Kind extends 'equipment' | 'installation'>(entity: Kind): RowOf<Kind>[] =>
+      this.rowsBefore(entity).filter(
+        ({ id, updatedBy, updatedAt, deletedAt }) =>
+          updatedBy === this.userId && deletedAt === updatedAt && this.after.confirmed(entity, id)?.deletedAt === null,
+      );
+    return [
+      ...undone('installation').map(({ id }) => recordDeletion(id)),
+      ...undone('equipment').map(({ id, mergedInto }) =>
+        unitDeletion(id, mergedInto && (this.before.ledger.survivorOf(id)?.id ?? mergedInto)),
+      ),
+    ];
+  }
 }

@@ -6,37 +6,38 @@ import type { Bookmark } from '../storage/cache';
 export function bookmarkAfter({ cursor, hasMore, firstSync }: PullPage, now: string): Partial<Bookmark> {
   const reached = { since: cursor, seen: cursor };
   if (!hasMore) return { ...reached, unitsComplete: true, historyComplete: true, lastSyncedAt: now };
-  return firstSync?.unitsComplete ? { ...reached, unitsComplete: true } : reached;
+  return { ...reached, historyComplete: false, ...(firstSync?.unitsComplete && { unitsComplete: true }) };
 }
 
-function dropAnswered({ outbox, answered }: Replica): void {
-  outbox.exchange(
-    [...answered].flatMap((id) => outbox.get(id) ?? []),
-    [],
-  );
-  answered.clear();
+/** A row that was pulled after its item was answered reflects it. So does the whole of a finished pull. */
+function takePage(replica: Replica, page: PullPage): void {
+  const { outbox, answered, ports } = replica;
+  const rowIds = new Set(page.hasMore && answered.size > 0 ? page.changes.map(({ data }) => data.id) : []);
+  const reflected = [...answered].filter((id) => !page.hasMore || rowIds.has(outbox.get(id)?.edit.entityId ?? ''));
+  const confirm = (): void => {
+    outbox.confirm(reflected);
+    for (const id of reflected) answered.delete(id);
+  };
+  replica.receive(page.changes, bookmarkAfter(page, ports.clock.now()), reflected.length > 0 ? confirm : undefined);
 }
 
-export async function pullChanges(replica: Replica, api: Api, onPage: (progress?: FirstSync) => void): Promise<void> {
-  const { cache, outbox, answered, ports } = replica;
-  const { since, seen } = cache.bookmark;
+interface PullEvents {
+  onPage: (progress?: FirstSync) => void;
+  mustPause: () => boolean;
+}
 
-  let page = await api.pull({ since, seen: seen === since ? undefined : seen });
-  while (page.hasMore) {
-    replica.receive(page.changes, bookmarkAfter(page, ports.clock.now()));
+/** Resolves to whether it reached the last page. */
+export async function pullChanges(replica: Replica, api: Api, { onPage, mustPause }: PullEvents): Promise<boolean> {
+  const { since, seen } = replica.cache.bookmark;
+  let coming: Promise<PullPage> | undefined = api.pull({ since, seen: seen === since ? undefined : seen });
+  for (;;) {
+    const page: PullPage = await coming;
+    // The next page travels while this one is stored. Its failure is met at the next `await coming`.
+    coming = page.hasMore && !mustPause() ? api.pull({ since: page.cursor }) : undefined;
+    coming?.catch(() => undefined);
+    takePage(replica, page);
     onPage(page.firstSync);
-    // The next page travels while this one is stored.
-    const stored = cache.commit();
-    try {
-      page = await api.pull({ since: page.cursor });
-    } finally {
-      await stored;
-    }
+    await replica.store();
+    if (!coming) return !page.hasMore;
   }
-
-  const settle = answered.size > 0 ? () => dropAnswered(replica) : undefined;
-  replica.receive(page.changes, bookmarkAfter(page, ports.clock.now()), settle);
-  onPage();
-  await cache.commit();
-  await outbox.flush();
 }

@@ -2,8 +2,8 @@ import type { PushResult, RejectionCode } from '@fleetlog/shared';
 import type { Api } from '../api/client';
 import { messageOf, notOurServer, usesAnAttempt } from '../api/failure';
 import type { Attempts } from '../outbox/attempts';
-import { independentItems, nextBatch } from '../outbox/batch';
-import { isRecordItem, lineageOf, type OutboxItem, type RecordItem } from '../outbox/item';
+import { firstBatchOf, independentItems, readyItems } from '../outbox/batch';
+import { isRecordItem, lineageOf, startingFrom, type OutboxItem, type RecordItem } from '../outbox/item';
 import type { Replica } from '../replica';
 import { keepLosingEdit } from './unsynced-edit';
 
@@ -22,8 +22,10 @@ function settleLostRecordEdit(replica: Replica, item: RecordItem, result: PushRe
     if (winner && !winner.deletedAt) {
       return keepLosingEdit(last.edit.payload, winner, ledger, ports.newId).map((intent) => replica.itemFor(intent));
     }
-    const reason: PushResult = winner ? { ...result, code: 'deleted', detail: 'The record was deleted.' } : result;
-    return [setAside({ ...last, edit: { ...last.edit, version: item.edit.version }, after: undefined }, reason)];
+    const heir = startingFrom(last, item.edit.version);
+    if (winner) return [setAside(heir, { ...result, code: 'deleted', detail: 'The record was deleted.' })];
+    // A later edit may have mended what was wrong with this one, so it gets its own answer.
+    return [last === item ? setAside(heir, result) : heir];
   });
   outbox.exchange(all, successors);
 }
@@ -52,23 +54,31 @@ async function pushBatch(replica: Replica, api: Api, batch: OutboxItem[]): Promi
       else replica.outbox.exchange([item], [setAside(item, result)]);
     }
   };
+  // Copies of units are left to the pull, which also confirms the edits that they already reflect.
   replica.receive(
-    results.flatMap(({ changes }) => changes ?? []),
+    lost.flatMap(([, { changes }]) => changes ?? []),
     { seen: mark },
     lost.length > 0 ? settle : undefined,
   );
 }
 
-/** Pushes all that may go. Returns the error that cost some items an attempt, if one did. */
+/** An item that was sent before it was stored would be made again, under a new id, after a crash. */
+export function itemsToPush(replica: Replica, attempts: Attempts): OutboxItem[] {
+  const unstored = replica.outbox.unstoredItems();
+  return readyItems(
+    replica.waitingItems(),
+    (item) => attempts.isDue(item.edit.id) && !unstored.has(item) && !replica.openRecords.includes(item.edit.entityId),
+  );
+}
+
+/** Pushes all that may go. Returns the error that held some items up, if one did. */
 export async function pushOutbox(replica: Replica, api: Api, attempts: Attempts): Promise<unknown> {
-  const mayGo = ({ edit }: OutboxItem): boolean =>
-    attempts.isDue(edit.id) && !replica.openRecords.includes(edit.entityId);
   const idsOf = (items: OutboxItem[]): string[] => items.map(({ edit }) => edit.id);
   for (;;) {
-    // An item that was sent before it was stored would be made again, under a new id, after a crash.
-    await replica.outbox.flush();
-    const batch = nextBatch(replica.waitingItems(), mayGo);
-    if (batch.length === 0) return undefined;
+    // A full device must go on syncing, since that is what frees its room.
+    const storageError = await replica.outbox.flush().catch((error: unknown) => error);
+    const batch = firstBatchOf(itemsToPush(replica, attempts));
+    if (batch.length === 0) return storageError;
     try {
       await pushBatch(replica, api, batch);
     } catch (error) {

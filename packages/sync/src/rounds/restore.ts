@@ -1,86 +1,88 @@
 import type { PullPage } from '@fleetlog/shared';
-import { recordEdit } from '../actions/open-record';
 import type { Api } from '../api/client';
-import { isRecordItem, lineageOf, type Intent, type OutboxItem, type Refusal } from '../outbox/item';
+import { isRecordItem, lineageOf, startingFrom, type OutboxItem, type Refusal } from '../outbox/item';
 import type { Replica } from '../replica';
 import { SHELVES } from '../storage/keys';
-import { DeviceLedger } from '../view/device-ledger';
-import { isSameEdit, lostWork, versionToResendAt } from './lost-work';
+import { Overlay } from '../view/overlay';
+import { LostWork, versionToResendAt } from './lost-work';
 import { bookmarkAfter } from './pull';
 
 const RESTORED: Refusal = { code: 'server-restored', detail: 'The server was restored from a backup that lacks this.' };
 
-async function pullEverything(api: Api): Promise<{ ledger: DeviceLedger; lastPage: PullPage }> {
-  const ledger = new DeviceLedger();
+async function pullEverything(api: Api, { ledger }: Overlay): Promise<PullPage> {
   let page: PullPage | undefined;
   do {
     page = await api.pull({ since: page?.cursor });
     for (const change of page.changes) ledger.putPulled(change);
   } while (page.hasMore);
-  return { ledger, lastPage: page };
+  return page;
 }
 
-function listLostWork(replica: Replica, restored: DeviceLedger): void {
-  const { outbox, ledger, ports } = replica;
-  const unsent = (intent: Intent): OutboxItem => ({ ...replica.itemFor(intent), refusal: RESTORED });
+function workKey({ edit: { id, ...content }, knownUpTo }: OutboxItem): string {
+  return knownUpTo === undefined ? JSON.stringify(content) : content.entityId + knownUpTo;
+}
 
-  // A pending edit that started from a lost version must not meet another history's copy with the same number.
+/** Lost work is older than all that the outbox holds, and goes ahead of it. */
+function listLostWork(replica: Replica, restored: Overlay): void {
+  const { outbox, overlay, ports } = replica;
+  const lost = new LostWork(overlay, restored, outbox.items(), ports.user.id).edits();
+  const firstPosition = (outbox.items()[0]?.position ?? 0) - lost.length;
+  // A crash part-way through a restore has listed some of it already.
+  const listed = new Map(outbox.items().map((item) => [workKey(item), item]));
+  const items = lost.flatMap(({ intent, ...marks }, index) => {
+    const fresh = { ...replica.itemFor(intent), ...marks, refusal: RESTORED };
+    const item = listed.get(workKey(fresh)) ?? fresh;
+    return item.refusal ? { ...item, position: firstPosition + index } : [];
+  });
+  outbox.exchange([], items);
+}
+
+/** An edit that started from a lost version must not meet another history's copy with the same number. */
+function rebaseRecordEdits({ outbox, overlay, ports }: Replica, restored: Overlay): void {
   const recordItems = outbox.items().filter(isRecordItem);
-  const carriedByOutbox = new Set<string>();
   for (const root of recordItems.filter(({ after }) => !after || !outbox.get(after))) {
     const { entityId, version } = root.edit;
-    const [ours, theirs] = [ledger.records.get(entityId), restored.records.get(entityId)];
-    if (version === 0 || (isSameEdit(ours, theirs) && version <= (theirs?.version ?? 0))) continue;
+    const theirs = restored.confirmed('installation', entityId);
+    const knownUpTo = root.knownUpTo ?? overlay.confirmed('installation', entityId)?.updatedAt ?? '';
+    // A server that is past its version either took this very item, or answers it with a conflict.
+    const resendAt = version < (theirs?.version ?? 0) ? version : versionToResendAt(knownUpTo, theirs);
+    if (resendAt === version) {
+      if (version > 0) outbox.exchange([], [{ ...root, knownUpTo }]);
+      continue;
+    }
     const { all, latest } = lineageOf(root, recordItems);
-    const startedFromOurs = ours?.version === version;
-    const resendAt = startedFromOurs ? versionToResendAt(ours, theirs) : 0;
+    const heirs = latest.map((last) => startingFrom({ ...last, edit: { ...last.edit, id: ports.newId() } }, resendAt));
     outbox.exchange(
       all,
-      latest.map(({ edit }) => unsent(recordEdit(entityId, edit.payload, resendAt))),
+      heirs.map((heir) => ({ ...heir, knownUpTo, refusal: RESTORED })),
     );
-    if (startedFromOurs) carriedByOutbox.add(entityId);
   }
-
-  // A crash part-way through a restore has listed some of it already.
-  const contentKey = ({ edit: { id, ...content } }: OutboxItem): string => JSON.stringify(content);
-  const listed = new Set(outbox.items().map(contentKey));
-  const lost = lostWork(ledger, restored, ports.user.id)
-    .filter(({ entityId, op }) => op === 'delete' || !carriedByOutbox.has(entityId))
-    .map(unsent);
-  outbox.exchange(
-    [],
-    lost.filter((item) => !listed.has(contentKey(item))),
-  );
 }
 
 function requireNoEditor({ openRecords }: Replica): void {
-  if (openRecords.length > 0)
+  if (openRecords.length > 0) {
     throw new Error('The server was restored from a backup. Close the record to go on syncing.');
+  }
 }
 
 /** Starts again from a server that went back to a backup. The old rows stay on screen until the new ones are all here. */
 export async function followRestoredServer(replica: Replica, api: Api): Promise<void> {
+  const { outbox, overlay, ports, events } = replica;
+  const restored = new Overlay(ports.user);
   requireNoEditor(replica);
-  replica.answered.clear();
-  const { ledger, lastPage } = await pullEverything(api);
+  const lastPage = await pullEverything(api, restored);
   requireNoEditor(replica);
 
-  const { cache, outbox, overlay, ports, events } = replica;
-  const former = overlay.ledger;
-  replica.rebase(() => {
-    listLostWork(replica, ledger);
-    overlay.ledger = ledger;
+  replica.answered.clear();
+  restored.layAll(outbox.items());
+  listLostWork(replica, restored);
+  rebaseRecordEdits(replica, restored);
+  restored.lift();
+
+  replica.receive([], bookmarkAfter(lastPage, ports.clock.now()), () => {
+    overlay.ledger = restored.ledger;
+    for (const shelf of SHELVES) replica.rewrite(shelf);
   });
-  try {
-    // The old cache is the only copy of the lost work until the outbox holds it.
-    await outbox.flush();
-  } catch (error) {
-    replica.rebase(() => (overlay.ledger = former));
-    throw error;
-  }
-  replica.receive([], bookmarkAfter(lastPage, ports.clock.now()), () =>
-    SHELVES.forEach((shelf) => replica.rewrite(shelf)),
-  );
-  events.onReceived(ledger.all('installation'));
-  await cache.commit();
+  events.onReceived(restored.ledger.all('installation'));
+  await replica.store();
 }

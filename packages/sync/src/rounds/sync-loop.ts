@@ -5,7 +5,7 @@ import type { Cancel, EnginePorts } from '../ports';
 import type { Replica } from '../replica';
 import { Rerunnable } from '../turns';
 import { pullChanges } from './pull';
-import { pushOutbox } from './push';
+import { itemsToPush, pushOutbox } from './push';
 import { followRestoredServer } from './restore';
 
 const SYNC_INTERVAL_MS = 60_000;
@@ -46,19 +46,20 @@ export class SyncLoop {
   }
 
   retrySoon(): void {
+    this.unschedule();
     this.schedule(UNREACHABLE_RETRY_MS);
   }
 
   stop(): Promise<void> {
     this.isStopped = true;
-    this.cancelTimer?.();
+    this.unschedule();
     return this.rounds.finished();
   }
 
   private async round(): Promise<void> {
     if (!this.replica.loaded.has('history')) await this.replica.load('history');
     if (this.isStopped) return;
-    this.cancelTimer?.();
+    this.unschedule();
     this.update({ isSyncing: true });
     const error = await this.exchangeRows().catch((thrown: unknown) => thrown);
     if (this.isStopped) return;
@@ -67,33 +68,43 @@ export class SyncLoop {
     const connection = error ? (isUnreachable ? 'unreachable' : 'failing') : 'online';
     this.update({ isSyncing: false, connection, lastError: error ? messageOf(error) : null });
     if (failedWith(error, 'session-refused')) {
-      this.isStopped = true;
-      return this.ports.onSessionRefused();
+      void this.stop();
+      this.ports.onSessionRefused();
     }
     this.schedule(isUnreachable && this.events.hasWaitingWork() ? UNREACHABLE_RETRY_MS : SYNC_INTERVAL_MS);
   }
 
   private schedule(delay: number): void {
+    if (!this.isStopped) this.cancelTimer ??= this.ports.clock.after(delay, () => void this.run());
+  }
+
+  private unschedule(): void {
     this.cancelTimer?.();
-    if (!this.isStopped) this.cancelTimer = this.ports.clock.after(delay, () => void this.run());
+    this.cancelTimer = undefined;
   }
 
   private async exchangeRows(): Promise<unknown> {
     try {
       return await this.pushAndPull();
     } catch (error) {
-      if (!failedWith(error, 'history-gone')) throw error;
+      if (!failedWith(error, 'history-gone', 'bad-cursor')) throw error;
       await followRestoredServer(this.replica, this.ports.api);
       return this.pushAndPull();
     }
   }
 
+  /** A long pull gives way, between two pages, to work saved meanwhile. */
   private async pushAndPull(): Promise<unknown> {
-    const pushError = await pushOutbox(this.replica, this.ports.api, this.attempts);
-    this.events.beforePull();
-    await pullChanges(this.replica, this.ports.api, (progress) => this.update({ firstSync: progress ?? null }));
-    await this.events.afterPull();
-    return pushError;
+    const { replica, attempts, ports, events } = this;
+    const hasWork = (): boolean => itemsToPush(replica, attempts).length > 0;
+    const onPage = (progress?: FirstSync): void => this.update({ firstSync: progress ?? null });
+    for (;;) {
+      const pushError = await pushOutbox(replica, ports.api, attempts);
+      events.beforePull();
+      if (!(await pullChanges(replica, ports.api, { onPage, mustPause: hasWork }))) continue;
+      await events.afterPull();
+      if (!pushError || !hasWork()) return pushError;
+    }
   }
 
   private update(change: Partial<Link>): void {

@@ -17,25 +17,33 @@ export interface Bookmark {
   historyComplete: boolean;
 }
 
-type Manifest = Record<Shelf, Segment[]> & { bookmark: Bookmark };
+type Manifest = Record<Shelf, Segment[]> & {
+  bookmark: Bookmark;
+  /** Outbox items that these rows already reflect. Laid over them again, they would undo later changes. */
+  confirmed: string[];
+};
 
 const EMPTY: Manifest = {
   units: [],
   history: [],
   bookmark: { lastSyncedAt: null, unitsComplete: false, historyComplete: false },
+  confirmed: [],
 };
 
 /** The server's rows on disk. Segments are written first; one manifest write then commits them with the cursor. */
 export class Cache {
   bookmark: Bookmark;
+  /** Some rows are in memory only, and will have to be pulled again after a restart. */
+  isShortOfRoom = false;
+  readonly confirmedAtStart: string[];
   private readonly logs: Record<Shelf, SegmentLog>;
-  private commitFailed = false;
 
   private constructor(
     private readonly disk: Disk,
     manifest: Manifest,
   ) {
     this.bookmark = manifest.bookmark;
+    this.confirmedAtStart = manifest.confirmed;
     this.logs = {
       units: new SegmentLog(disk, 'units', [...manifest.units]),
       history: new SegmentLog(disk, 'history', [...manifest.history]),
@@ -47,16 +55,13 @@ export class Cache {
     return new Cache(disk, (await disk.read<Manifest>(disk.keys.manifest)) ?? EMPTY);
   }
 
-  /** Some rows are in memory only, and will have to be pulled again after a restart. */
-  get isShortOfRoom(): boolean {
-    return this.commitFailed || this.hasGap;
-  }
-
   async load(shelf: Shelf): Promise<Change[]> {
     const rows = await this.logs[shelf].load();
-    // With the cursor forgotten, the pull from the start fills the gap.
-    this.bookmark = this.storableBookmark();
-    this.logs[shelf].hasGap = false;
+    if (this.hasGap) {
+      // With the cursor forgotten, the pull from the start fills the gap.
+      this.bookmark = this.storableBookmark();
+      for (const log of Object.values(this.logs)) log.beginRefill();
+    }
     return rows;
   }
 
@@ -74,21 +79,26 @@ export class Cache {
     return this.logs[shelf].isWasteful(liveRows);
   }
 
-  /** Never fails: on a full device the last manifest stays true, and syncing goes on in memory. */
-  async commit(): Promise<void> {
+  /** Resolves to whether it worked. If not, the last manifest stays true, and syncing goes on in memory. */
+  async commit(confirmed: string[]): Promise<boolean> {
+    const { units, history } = this.logs;
     try {
-      for (const shelf of SHELVES) await this.logs[shelf].flush();
-      const { units, history } = this.logs;
-      const manifest: Manifest = {
-        units: units.segments,
-        history: history.segments,
-        bookmark: this.storableBookmark(),
-      };
+      for (const log of [units, history]) {
+        if (this.bookmark.historyComplete) log.endRefill();
+        await log.removeStrays();
+      }
+      await units.flush();
+      // Units that fit are kept even when no history does.
+      await history.flush().catch(() => undefined);
+      const bookmark = this.storableBookmark();
+      const manifest: Manifest = { units: units.current, history: history.current, bookmark, confirmed };
       await this.disk.write([[this.disk.keys.manifest, JSON.stringify(manifest)]], ['history']);
-      for (const shelf of SHELVES) await this.logs[shelf].removeSuperseded();
-      this.commitFailed = false;
+      for (const log of [units, history]) await log.removeSuperseded();
+      this.isShortOfRoom = this.hasGap;
+      return true;
     } catch {
-      this.commitFailed = true;
+      this.isShortOfRoom = true;
+      return false;
     }
   }
 
@@ -105,7 +115,9 @@ export class Cache {
   private async evict(shelves: readonly Shelf[]): Promise<number> {
     for (const shelf of shelves) {
       const freed = await this.logs[shelf].evictOne();
-      if (freed > 0) return freed;
+      if (freed === 0) continue;
+      this.isShortOfRoom = true;
+      return freed;
     }
     return 0;
   }

@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '../ports';
+import { Turns } from '../turns';
 import type { Shelf, StorageKeys } from './keys';
 
 const STORE_FORMAT = 1;
@@ -12,6 +13,7 @@ export type Evictor = (shelves: readonly Shelf[]) => Promise<number>;
 /** One user's part of the device's store. When it is full, cached rows make way, since the server has them too. */
 export class Disk {
   evict: Evictor = () => Promise.resolve(0);
+  private readonly writes = new Turns();
 
   private constructor(
     private readonly store: KeyValueStore,
@@ -50,7 +52,15 @@ export class Disk {
   }
 
   async write(entries: [key: string, text: string][], evictable: readonly Shelf[]): Promise<void> {
-    if (entries.length === 0) return;
+    // One at a time, or a pull could take the room that was just freed for a save.
+    if (entries.length > 0) await this.writes.take(() => this.writeMakingRoom(entries, evictable));
+  }
+
+  async remove(keys: string[]): Promise<void> {
+    if (keys.length > 0) await this.store.removeMany(keys);
+  }
+
+  private async writeMakingRoom(entries: [key: string, text: string][], evictable: readonly Shelf[]): Promise<void> {
     // UTF-8 takes up to three bytes for each UTF-16 unit.
     let worthFreeing = entries.reduce((size, [, text]) => size + 3 * text.length, EVICTION_SLACK);
     for (;;) {
@@ -63,10 +73,6 @@ export class Disk {
         worthFreeing -= freed;
       }
     }
-  }
-
-  async remove(keys: string[]): Promise<void> {
-    if (keys.length > 0) await this.store.removeMany(keys);
   }
 
   private async evictOtherUsers(): Promise<boolean> {

@@ -14,99 +14,142 @@ export interface Segment {
   size: number;
 }
 
+function packSegment(rows: Change[], start: number): { text: string; end: number } {
+  const texts: string[] = [];
+  for (let size = 0; start + texts.length < rows.length;) {
+    const text = JSON.stringify(rows[start + texts.length]);
+    size += text.length;
+    if (size > LARGEST_SEGMENT && texts.length > 0) break;
+    texts.push(text);
+  }
+  return { text: `[${texts.join(',')}]`, end: start + texts.length };
+}
+
 /** A shelf's pulled rows in the order they arrived, so a later copy of a row outranks an earlier one. */
 export class SegmentLog {
-  /** Some rows that were pulled are no longer on disk. */
-  hasGap = false;
+  private hasLostRows = false;
   private unwritten: Change[] = [];
-  private smallTail: Change[] = [];
-  /** Replaced, but the manifest on disk may still name them. */
-  private superseded: Segment[] = [];
+  private smallTail?: { segment: Segment; rows: Change[] };
+  /** Their rows are being written again, but the manifest on disk may still name them. */
+  private readonly superseded = new Set<Segment>();
+  /** Their rows are being pulled again, and are shown until then. */
+  private spare = new Set<Segment>();
+  private readonly prefix: string;
+  private readonly strayKeys: string[];
   private nextNumber: number;
 
   constructor(
     private readonly disk: Disk,
     private readonly shelf: Shelf,
-    public segments: Segment[],
+    /** Oldest first. */
+    private segments: Segment[],
   ) {
-    const numbersOnDisk = disk.foundUnder(this.keyOf('')).map((key) => Number(key.slice(this.keyOf('').length)));
+    this.prefix = `${disk.keys.segments}${shelf}/`;
+    const found = disk.foundUnder(this.prefix).map((key) => Number(key.slice(this.prefix.length)));
     const listed = new Set(segments.map(({ number }) => number));
-    this.superseded = numbersOnDisk
-      .filter((number) => !listed.has(number))
-      .map((number) => ({ number, rows: 0, size: 1 }));
-    this.nextNumber = Math.max(0, ...numbersOnDisk, ...listed) + 1;
+    this.strayKeys = found.filter((number) => !listed.has(number)).map((number) => this.prefix + number);
+    this.nextNumber = Math.max(0, ...found, ...listed) + 1;
+  }
+
+  /** Some rows that were pulled are not on disk. */
+  get hasGap(): boolean {
+    return this.hasLostRows || this.unwritten.length > 0;
+  }
+
+  /** What the next manifest names. */
+  get current(): Segment[] {
+    return this.segments.filter((segment) => !this.superseded.has(segment));
   }
 
   /** One segment at a time, which lets the screen draw in between. */
   async load(): Promise<Change[]> {
     const loaded: Change[][] = [];
-    for (const { number, size } of [...this.segments]) {
-      const rows = await this.disk.read<Change[]>(this.keyOf(number)).catch(() => undefined);
+    for (const segment of [...this.segments]) {
+      const rows = await this.disk.read<Change[]>(this.prefix + segment.number).catch(() => undefined);
+      this.smallTail = rows && segment.size < SMALL_SEGMENT ? { segment, rows } : undefined;
       if (rows) loaded.push(rows);
-      else this.hasGap = true;
-      this.smallTail = rows && size < SMALL_SEGMENT ? rows : [];
-      if (!rows) this.segments = this.segments.filter((segment) => segment.number !== number);
+      else {
+        this.noteLoss(segment);
+        this.superseded.add(segment);
+      }
     }
-    return loaded.flat();
+    return ([] as Change[]).concat(...loaded);
   }
 
   append(rows: Change[]): void {
     if (rows.length === 0) return;
-    if (this.smallTail.length > 0) this.superseded.push(...this.segments.splice(-1));
-    this.unwritten = this.smallTail.concat(this.unwritten, rows);
-    this.smallTail = [];
+    if (this.smallTail && !this.spare.has(this.smallTail.segment)) {
+      this.superseded.add(this.smallTail.segment);
+      this.unwritten = this.smallTail.rows.concat(this.unwritten);
+    }
+    this.unwritten = this.unwritten.concat(rows);
+    this.smallTail = undefined;
   }
 
   replaceAll(rows: Change[]): void {
-    this.superseded.push(...this.segments.splice(0));
+    for (const segment of this.segments) this.superseded.add(segment);
     this.unwritten = rows;
-    this.smallTail = [];
-    this.hasGap = false;
+    this.smallTail = undefined;
+    this.hasLostRows = false;
+  }
+
+  /** A pull from the start is to bring every row again. */
+  beginRefill(): void {
+    this.spare = new Set(this.segments);
+    this.hasLostRows = false;
+  }
+
+  endRefill(): void {
+    for (const segment of this.spare) this.superseded.add(segment);
+    this.spare.clear();
   }
 
   isWasteful(liveRows: number): boolean {
-    return this.segments.reduce((sum, { rows }) => sum + rows, 0) > 2 * liveRows + TOLERATED_WASTE_ROWS;
+    const kept = this.current.filter((segment) => !this.spare.has(segment));
+    return kept.reduce((sum, { rows }) => sum + rows, 0) > 2 * liveRows + TOLERATED_WASTE_ROWS;
   }
 
   /** After a failure, the rows that are left go with the next call. */
   async flush(): Promise<void> {
-    while (this.unwritten.length > 0) {
-      const { text, rows } = this.packSegment();
-      const number = this.nextNumber++;
-      await this.disk.write([[this.keyOf(number), text]], ['history']);
-      this.segments.push({ number, rows, size: text.length });
-      this.smallTail = text.length < SMALL_SEGMENT ? this.unwritten.slice(0, rows) : [];
-      this.unwritten = this.unwritten.slice(rows);
+    const rows = this.unwritten;
+    let start = 0;
+    try {
+      while (start < rows.length) {
+        const { text, end } = packSegment(rows, start);
+        const segment = { number: this.nextNumber++, rows: end - start, size: text.length };
+        await this.disk.write([[this.prefix + segment.number, text]], ['history']);
+        this.segments.push(segment);
+        this.smallTail = segment.size < SMALL_SEGMENT ? { segment, rows: rows.slice(start, end) } : undefined;
+        start = end;
+      }
+    } finally {
+      this.unwritten = rows.slice(start);
     }
   }
 
+  /** Segments that an interrupted commit left behind. */
+  async removeStrays(): Promise<void> {
+    await this.disk.remove(this.strayKeys.splice(0));
+  }
+
   async removeSuperseded(): Promise<void> {
-    await this.disk.remove(this.superseded.splice(0).map(({ number }) => this.keyOf(number)));
+    const keys = Array.from(this.superseded, ({ number }) => this.prefix + number);
+    this.segments = this.current;
+    this.superseded.clear();
+    await this.disk.remove(keys);
   }
 
   /** The oldest goes first, so what stays is the newest copy of each row it holds. */
   async evictOne(): Promise<number> {
-    const isSpare = this.superseded.length > 0;
-    const segment = (isSpare ? this.superseded : this.segments).shift();
+    const segment = this.segments.shift();
     if (!segment) return 0;
-    this.hasGap ||= !isSpare;
-    await this.disk.remove([this.keyOf(segment.number)]);
+    this.noteLoss(segment);
+    await this.disk.remove([this.prefix + segment.number]);
     return segment.size;
   }
 
-  private packSegment(): { text: string; rows: number } {
-    const texts: string[] = [];
-    let size = 0;
-    for (const row of this.unwritten) {
-      const text = JSON.stringify(row);
-      size += text.length;
-      if (size > LARGEST_SEGMENT && texts.length > 0) break;
-      texts.push(text);
-    }
-    return { text: `[${texts.join(',')}]`, rows: texts.length };
-  }
-
-  private keyOf(number: number | ''): string {
-    return `${this.disk.keys.segments}${this.shelf}/${number}`;
+  /** Spare units count, because a scan goes on trusting them while the history is pulled again. */
+  private noteLoss(segment: Segment): void {
+    this.hasLostRows ||= !this.superseded.has(segment) && (this.shelf === 'units' || !this.spare.has(segment));
   }
 }

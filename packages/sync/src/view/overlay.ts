@@ -1,4 +1,4 @@
-import { judgeEdit, type Change, type Entity, type Verdict } from '@fleetlog/shared';
+import { judgeEdit, type Change, type Entity, type RowOf, type Verdict } from '@fleetlog/shared';
 import { isRecordItem, type OutboxItem } from '../outbox/item';
 import type { TeamUser } from '../ports';
 import { DeviceLedger } from './device-ledger';
@@ -26,8 +26,10 @@ export class Overlay {
     return this.covered.has(rowId);
   }
 
-  confirmed(entity: Entity, id: string): Change | undefined {
-    return this.covers(id) ? this.covered.get(id)?.confirmed : this.ledger.get(entity, id);
+  /** The row as the server last sent it. */
+  confirmed<Kind extends Entity>(entity: Kind, id: string): RowOf<Kind> | undefined {
+    const change = this.covers(id) ? this.covered.get(id)?.confirmed : this.ledger.get(entity, id);
+    return change?.data as RowOf<Kind> | undefined;
   }
 
   /** The id of the pending edit whose content a record now shows. */
@@ -40,22 +42,16 @@ export class Overlay {
     const occasion = { userId: this.user.id, teamId: this.user.teamId, isAdmin: this.isAdmin, now: item.savedAt };
     if (!isRecordItem(item)) return judgeEdit(this.ledger, item.edit, occasion, NO_FILES);
 
-    const { entityId, payload, version } = item.edit;
+    const { entityId, version } = item.edit;
     const current = this.ledger.records.get(entityId);
     const verdict = judgeEdit(this.ledger, { ...item.edit, version: current?.version ?? 0 }, occasion, NO_FILES);
-    const status = current && payload.submitRequested ? current.status : 'draft';
-    for (const { data } of verdict.writes) Object.assign(data, { status, version: version + 1 });
+    const unconfirmed = current?.status === 'submitted' ? {} : { status: 'draft' };
+    for (const { data } of verdict.writes) Object.assign(data, unconfirmed, { version: version + 1 });
     return verdict;
   }
 
-  lay(item: OutboxItem): void {
-    const { status, writes } = this.judge(item);
-    for (const write of writes) {
-      const { entity, data } = write;
-      if (!this.covers(data.id)) this.covered.set(data.id, { entity, confirmed: this.ledger.get(entity, data.id) });
-      this.ledger.put(write);
-    }
-    if (status === 'applied' && isRecordItem(item)) this.shownRecordEdits.set(item.edit.entityId, item.edit.id);
+  layAll(items: readonly OutboxItem[]): void {
+    for (const item of items) if (!item.refusal) this.lay(item);
   }
 
   lift(): void {
@@ -65,5 +61,15 @@ export class Overlay {
     }
     this.covered.clear();
     this.shownRecordEdits.clear();
+  }
+
+  private lay(item: OutboxItem): void {
+    const { status, writes } = this.judge(item);
+    for (const write of writes) {
+      const { entity, data } = write;
+      if (!this.covers(data.id)) this.covered.set(data.id, { entity, confirmed: this.ledger.get(entity, data.id) });
+      this.ledger.put(write);
+    }
+    if (status === 'applied' && isRecordItem(item)) this.shownRecordEdits.set(item.edit.entityId, item.edit.id);
   }
 }

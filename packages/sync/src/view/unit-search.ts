@@ -11,9 +11,13 @@ export interface UnitFilter {
   withoutCode?: boolean;
 }
 
+function withoutPrefix(key: string): string {
+  return key.length > 2 && key.startsWith('eq') ? key.slice(2) : key;
+}
+
 /** A person may type "EQ-" and then any piece that they can still read. */
 function fragmentKey(text: string): string {
-  return looseKey(text).replace(/^eq(?=.)/, '');
+  return withoutPrefix(looseKey(text));
 }
 
 /** Every word must appear in the unit's name, numbers, make or model, or the whole text in its code. */
@@ -43,18 +47,26 @@ export interface FragmentMatch {
   field: (typeof FRAGMENT_FIELDS)[number];
 }
 
+function rankOf(key: string, fragment: string): 0 | 1 | 2 {
+  const telling = withoutPrefix(key);
+  return telling === fragment ? 0 : telling.startsWith(fragment) ? 1 : 2;
+}
+
 /** For what is left of a torn label: whole matches first, then those at the start, then the rest. */
 export function matchFragment(listings: readonly Listing[], text: string): FragmentMatch[] {
   const fragment = fragmentKey(text);
   if (fragment === '') return [];
   const ranks: [FragmentMatch[], FragmentMatch[], FragmentMatch[]] = [[], [], []];
   for (const listing of listings) {
-    const field = FRAGMENT_FIELDS.find((name) => listing[name].includes(fragment));
-    if (!field) continue;
-    const key = listing[field].startsWith('eq') ? listing[field].slice(2) : listing[field];
-    ranks[key === fragment ? 0 : key.startsWith(fragment) ? 1 : 2].push({ unit: listing.unit, field });
+    let best: { rank: 0 | 1 | 2; field: FragmentMatch['field'] } | undefined;
+    for (const field of FRAGMENT_FIELDS) {
+      if (!listing[field].includes(fragment)) continue;
+      const rank = rankOf(listing[field], fragment);
+      if (!best || rank < best.rank) best = { rank, field };
+    }
+    if (best) ranks[best.rank].push({ unit: listing.unit, field: best.field });
   }
-  return ranks.flat();
+  return ranks[0].concat(ranks[1], ranks[2]);
 }
 
 const LIKELY_REASONS = ['refused-code', 'similar-code', 'fleet-number', 'serial-number'] as const;
