@@ -24,9 +24,11 @@ const describeSchemas = createJsonSchemaTransform({ schemaRegistry });
 
 function describeRoute({ schema, ...context }) {
   const security = context.route.config?.access === 'anyone' ? [] : [{ session: [] }];
+  // Every other HEAD is one that Fastify adds beside a GET.
+  const hide = schema.hide || (context.route.method === 'HEAD' && context.url !== '/media/:id');
   return describeSchemas({
     ...context,
-    schema: { ...schema, security, response: { ...schema.response, default: refusal } },
+    schema: { ...schema, hide, security, response: { ...schema.response, default: refusal } },
   });
 }
 
@@ -57,7 +59,7 @@ test('docs/openapi.json is what the schemas say (to rewrite it: npx vitest run o
         info: { title: 'Fleet Installation Log', description, version },
         components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       },
-      exposeHeadRoutes: false,
+      exposeHeadRoutes: true,
       transform: describeRoute,
       transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
     }),

@@ -6,7 +6,7 @@ import { z } from 'zod';
 /** A Fastify scope whose routes take their types from zod schemas. */
 export type Api = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 
-export const noContent = z.undefined().describe('Done.');
+export const noContent = z.undefined();
 
 /** Hooks and body parsers added in `define` reach only the routes added there. */
 export function inScope(api: Api, define: (scope: Api) => void | Promise<void>): void {

@@ -3,12 +3,13 @@ import { wrongLength } from './content-range';
 
 const BLOCK_BYTES = 4 * 1024 * 1024;
 
-/** Ends quietly when the connection is cut, and leaves it open for an answer when the reader stops early. */
+/** Ends with what had arrived if the connection is cut, and leaves it open for an answer when the reader stops early. */
 async function* piecesOf(body: Readable): AsyncGenerator<Buffer> {
   try {
     yield* body.iterator({ destroyOnReturn: false });
   } catch {
-    // `body.readableEnded` tells a cut from a proper end.
+    const unread = body.read() as Buffer | null;
+    if (unread) yield unread;
   } finally {
     body.resume();
   }

@@ -9,19 +9,26 @@ import { receiveRange } from './receive';
 import { sendFile } from './send';
 
 const params = z.object({ id: idSchema });
+const fileBytes = { description: 'The bytes.', content: { '*/*': { schema: z.unknown() } } };
 
 const OPEN = { summary: 'Open an upload', body: openUploadSchema, response: { 201: z.object({ id: z.guid() }) } };
 const PROGRESS = {
   summary: 'Ask how much of a file has arrived',
+  description: 'The headers say that `Upload-Offset` bytes of `Upload-Length` are on disk.',
   params,
-  response: { 200: noContent.describe('`Upload-Offset` bytes of `Upload-Length` are on disk.') },
+  response: { 200: noContent },
 };
-const DOWNLOAD = { summary: 'Download a whole file, or a `Range` of it', params };
+const DOWNLOAD = {
+  summary: 'Download a whole file, or a `Range` of it',
+  params,
+  response: { 200: fileBytes, 206: fileBytes },
+};
 const UPLOAD = {
-  summary: 'Send the next bytes of a file, as application/octet-stream',
+  summary: 'Send the next bytes of a file',
+  description: 'The answer, a 409 too, says in `Upload-Offset` how many bytes are on disk.',
   params,
   headers: z.looseObject({ 'content-range': z.string('Send Content-Range: bytes a-b/total.') }),
-  response: { 204: noContent.describe('The bytes before `Upload-Offset` are on disk.') },
+  response: { 204: noContent },
 };
 
 export async function addMediaRoutes(api: Api, store: MediaStore): Promise<void> {
