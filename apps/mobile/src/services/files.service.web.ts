@@ -1,22 +1,46 @@
+import type { FileSource } from '@fleetlog/sync';
 import { del, get, keys, set } from 'idb-keyval';
-import type { OpenMediaFiles } from './files.types';
+import type { FileAddress, OpenMediaFiles } from './files.types';
 import { durableStore } from './indexed-db.web';
+
+async function fetchFile({ url, headers }: FileSource, signal?: AbortSignal): Promise<Blob> {
+  const response = await fetch(url, { headers, signal });
+  if (!response.ok) throw new Error(`The server answered with error ${response.status}.`);
+  return response.blob();
+}
+
+function addressFor(file: Blob): FileAddress {
+  const uri = URL.createObjectURL(file);
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
+
+function asDataAddress(file: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error('The file cannot be read.'));
+    reader.readAsDataURL(file);
+  });
+}
 
 export const openMediaFiles: OpenMediaFiles = ({ teamId, id: userId }) => {
   const store = durableStore(`fleetlog-media/${teamId}/${userId}`);
+  const find = (id: string): Promise<Blob | undefined> => get<Blob>(id, store);
   return {
     ids: () => keys<string>(store),
-    sizeOf: async (id) => (await get<Blob>(id, store))?.size,
+    sizeOf: async (id) => (await find(id))?.size,
     async read(id, offset, length) {
-      const file = await get<Blob>(id, store);
+      const file = await find(id);
       if (!file) throw new Error('The file is missing on this device.');
       return file.slice(offset, offset + length).arrayBuffer();
     },
-    async download(id, { url, headers }) {
-      const response = await fetch(url, { headers });
-      if (!response.ok) throw new Error(`The server answered with error ${response.status}.`);
-      await set(id, await response.blob(), store);
-    },
+    download: async (id, source) => set(id, await fetchFile(source), store),
     remove: (id) => del(id, store),
+    // As a plain Blob: a browser may store a picked File as a mere pointer to the user's own copy.
+    keep: (id, { file, mimeType }) => set(id, new Blob([file], { type: mimeType }), store),
+    addressOf: (id) => find(id).then((file) => file && addressFor(file)),
+    inline: (id) => find(id).then((file) => file && asDataAddress(file)),
+    // A browser's player cannot send the session's header, so a video too is fetched whole.
+    borrow: async (_media, source, signal) => addressFor(await fetchFile(source, signal)),
   };
 };

@@ -2,7 +2,6 @@ import { html } from '../markup';
 
 /** System fonts only, since a phone prints without waiting for others. Nothing is told by colour alone. */
 export const DOCUMENT_STYLE = html`<style>
-  @page { margin: 15mm; }
   * { box-sizing: border-box; }
   html { font: 16px/1.45 system-ui, sans-serif; color: #14181f; background: #fff; }
   body { max-width: 48rem; margin: 0 auto; padding: 1.5rem 1rem; overflow-wrap: anywhere; }

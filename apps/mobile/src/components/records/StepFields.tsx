@@ -1,0 +1,82 @@
+import { LIMITS, type MediaKind, type Step } from '@fleetlog/shared';
+import { randomUUID } from 'expo-crypto';
+import { memo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { GalleryButton } from '@/components/media/GalleryButton';
+import { StepAttachments } from '@/components/media/StepAttachments';
+import { AppText, Button, Fill, IconButton, Notice, Panel, Row, Section } from '@/components/ui';
+import { useAppNavigation } from '@/navigation/routes';
+import { isBlankStep, isFullOfMedia, MEDIA_LIMIT } from '@/utils/draft-content';
+import type { RecordDraft } from '@/utils/record-draft';
+import { counted } from '@/utils/wording';
+import { DraftField } from './DraftField';
+import { askToRemove } from './removal-question';
+
+export function StepFields({ draft }: { draft: RecordDraft }): ReactElement {
+  const steps = useStore(draft.store, ({ typed }) => typed.steps);
+  const isFull = isFullOfMedia({ steps });
+  return (
+    <Section title="Steps">
+      {steps.map((step, index) => (
+        <StepPanel key={step.id} draft={draft} step={step} index={index} isFull={isFull} />
+      ))}
+      {steps.length < LIMITS.steps ? (
+        <Button
+          label="Add step"
+          icon="add"
+          onPress={() => draft.addRow('steps', { id: randomUUID(), caption: '', media: [] })}
+        />
+      ) : (
+        <Notice tone="info" message={`A record holds at most ${LIMITS.steps} steps.`} />
+      )}
+    </Section>
+  );
+}
+
+interface StepProps {
+  draft: RecordDraft;
+  step: Step;
+  index: number;
+  isFull: boolean;
+}
+
+const StepPanel = memo(function StepPanel({ draft, step, index, isFull }: StepProps): ReactElement {
+  const navigation = useAppNavigation();
+  const name = `Step ${index + 1}`;
+  const capture = (kind: MediaKind): void => navigation.navigate('Capture', { stepId: step.id, kind });
+
+  async function remove(): Promise<void> {
+    const what = step.media.length > 0 ? `${name} and its ${counted(step.media.length, 'media item')}` : name;
+    if (isBlankStep(step) || (await askToRemove(what))) draft.removeRow('steps', step.id);
+  }
+
+  return (
+    <Panel role="group" aria-label={name}>
+      <Row>
+        <Fill>
+          <AppText kind="subheading">{name}</AppText>
+        </Fill>
+        <IconButton label={`Remove step ${index + 1}`} icon="trash-outline" onPress={() => void remove()} />
+      </Row>
+      <DraftField
+        draft={draft}
+        path={`steps.${index}.caption`}
+        label="Caption"
+        value={step.caption}
+        onChangeText={(caption) => draft.changeRow('steps', step.id, { caption })}
+      />
+      <StepAttachments draft={draft} stepId={step.id} isEditable />
+      {isFull ? (
+        <AppText kind="small" ink="inkSoft">
+          {MEDIA_LIMIT}
+        </AppText>
+      ) : (
+        <Row wraps>
+          <Button label="Take photo" icon="camera" grows onPress={() => capture('photo')} />
+          <Button label="Record video" icon="videocam" grows onPress={() => capture('video')} />
+          <GalleryButton draft={draft} stepId={step.id} />
+        </Row>
+      )}
+    </Panel>
+  );
+});

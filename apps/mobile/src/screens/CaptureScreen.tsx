@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { CaptureState } from '@/components/media/capture-camera.types';
+import { CaptureCamera } from '@/components/media/CaptureCamera';
+import { CaptureTrouble } from '@/components/media/CaptureTrouble';
+import { GalleryButton } from '@/components/media/GalleryButton';
+import { ShutterButton } from '@/components/media/ShutterButton';
+import { StepAttachments } from '@/components/media/StepAttachments';
+import { Button, Notice, Screen } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/routes';
+import { useOpenDraft } from '@/store/draft.store';
+import { color, corner } from '@/theme';
+import { isFullOfMedia, MEDIA_LIMIT } from '@/utils/draft-content';
+import type { RecordDraft } from '@/utils/record-draft';
+
+export function CaptureScreen(props: ScreenProps<'Capture'>): ReactElement | undefined {
+  const draft = useOpenDraft((state) => state.draft);
+  return draft && <Capture {...props} draft={draft} />;
+}
+
+function Capture({ navigation, route, draft }: ScreenProps<'Capture'> & { draft: RecordDraft }): ReactElement {
+  const { stepId, kind } = route.params;
+  const [camera, setCamera] = useState<CaptureState>({ kind: 'starting' });
+  const stepIndex = useStore(draft.store, ({ typed }) => typed.steps.findIndex(({ id }) => id === stepId));
+  const isFull = useStore(draft.store, ({ typed }) => isFullOfMedia(typed));
+  const height = useWindowDimensions().height * 0.55;
+  const isWorking = camera.kind === 'starting' || camera.kind === 'live';
+  const live = camera.kind === 'live' ? camera : undefined;
+
+  const source = isWorking ? (
+    <ShutterButton kind={kind} shutter={live?.shutter} onShot={(shots) => draft.attach(stepId, shots)} />
+  ) : (
+    <GalleryButton draft={draft} stepId={stepId} kind="main" />
+  );
+  return (
+    <Screen
+      title={`Step ${stepIndex + 1}`}
+      actions={<Button label="Done" icon="checkmark" onPress={() => navigation.goBack()} />}
+      footer={isFull ? <Notice tone="info" message={MEDIA_LIMIT} /> : source}
+    >
+      <View style={[styles.window, isWorking ? { height } : styles.hidden]}>
+        <CaptureCamera kind={kind} onState={setCamera} />
+      </View>
+      {!isWorking && <CaptureTrouble camera={camera} />}
+      {live?.isSilent && (
+        <Notice tone="caution" message="Microphone access is off, so videos recorded here have no sound.">
+          <GalleryButton draft={draft} stepId={stepId} />
+        </Notice>
+      )}
+      <StepAttachments draft={draft} stepId={stepId} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { borderRadius: corner.sheet, overflow: 'hidden', backgroundColor: color.field },
+  hidden: { display: 'none' },
+});
