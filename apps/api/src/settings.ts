@@ -26,9 +26,9 @@ const environmentSchema = z.object({
   DATA_DIR: z.string().default('data'),
   MEDIA_DIR: z.string().optional(),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'Use an address such as https://fleet.example.com.' })
-    .regex(/^[^?#]*$/, 'Leave out the part from ? or #.')
-    .transform((url) => new URL(url).href.replace(/\/+$/, ''))
+    .url({ protocol: /^https?$/, error: 'Use an address such as https://fleet.example.com.', abort: true })
+    .regex(/^\w+:\/\/[^/?#]+\/*$/, 'Leave out the path: the server needs a host name of its own.')
+    .transform((url) => new URL(url).origin)
     .optional(),
   DATABASE_URL: z
     .string()

@@ -40,7 +40,7 @@ const TEAM_ROUTES = {
 const ACCOUNT_ROUTES = ['POST /auth/logout', 'POST /teams', 'POST /teams/join'];
 const OPEN_ROUTES = [
   ...['signup', 'login', 'reset', 'reset/confirm'].map((name) => `POST /auth/${name}`),
-  ...['GET /health', 'GET /reset', 'POST /reset', 'GET /share/:token/media/:id'],
+  ...['GET /health', 'GET /reset', 'POST /reset', 'GET /share/:token', 'GET /share/:token/media/:id'],
 ];
 
 afterEach(async () => {

@@ -14,13 +14,13 @@ const SUBMIT = { hide: true, body: z.object({ token: field, password: field }) }
 const DEAD_LINK = plainPage('This link no longer works', html`<p>${PROBLEMS['bad-reset-link'][1]}</p>`);
 const CHANGED = plainPage(
   'Password changed',
-  html`<p>Sign in with your new password, on your phone or <a href="./">in this browser</a>.</p>`,
+  html`<p>Sign in with your new password, on your phone or <a href="/">in this browser</a>.</p>`,
 );
 
 function passwordForm(token: string, error?: string): Markup {
   return plainPage(
     'Choose a new password',
-    html`<form method="post" action=".${RESET_PAGE}">
+    html`<form method="post" action="${RESET_PAGE}">
     <input type="hidden" name="token" value="${token}">
     <label for="password">New password</label>
     <input id="password" name="password" type="password" autocomplete="new-password" required

@@ -18,7 +18,7 @@ import { acceptJson } from './json-body';
 import { answerWithProblem, Refusal } from './problems';
 import { serveWebApp } from './web-app';
 
-export interface AppOptions extends Omit<Settings, 'host' | 'port' | 'dataDir' | 'databaseUrl'> {
+export interface AppOptions extends Omit<Settings, 'host' | 'port' | 'dataDir'> {
   database: Database;
   passwords?: Passwords;
 }
@@ -41,7 +41,7 @@ function addHealthRoute(api: Api, database: Database): void {
 
 /** The whole server, not yet listening. `extend` adds plugins and hooks ahead of the routes. */
 export function buildApp(options: AppOptions, extend?: (app: Api) => void): Api {
-  const { database, mediaDir, publicUrl, webDir, passwords = argon2Passwords } = options;
+  const { database, publicUrl, webDir, passwords = argon2Passwords } = options;
   const app: Api = Fastify({
     logger: { level: 'warn', stream: process.stderr },
     bodyLimit: BODY_BYTES,
@@ -68,7 +68,7 @@ export function buildApp(options: AppOptions, extend?: (app: Api) => void): Api 
     addResetRoutes(api, { ...options, passwords, siteUrl: () => publicUrl ?? listeningUrl(app) });
     addTeamRoutes(api, database);
     inScope(api, (scope) => addSyncRoutes(scope, database));
-    inScope(api, (scope) => addMediaRoutes(scope, { database, mediaDir }));
+    inScope(api, (scope) => addMediaRoutes(scope, options));
     addShareLinkRoutes(api, options);
   });
   if (webDir) inScope(app, (scope) => serveWebApp(scope, webDir));

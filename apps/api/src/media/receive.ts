@@ -10,10 +10,16 @@ import { Entries } from '../sync/entries';
 import { History } from '../sync/history';
 import { blocksOf } from './blocks';
 import type { ByteRange } from './content-range';
-import { filePath, findFile, type MediaStore, type StoredFile } from './files';
+import type { FileLock } from './file-lock';
+import { filePath, findFile, type StoredFile } from './files';
 
-function wrongOffset(file: StoredFile): Refusal {
-  return new Refusal('wrong-offset', undefined, { 'upload-offset': file.received_bytes });
+interface Receiver {
+  mediaDir: string;
+  lock: FileLock;
+}
+
+function requireOffset({ received_bytes }: StoredFile, offset: number): void {
+  if (offset !== received_bytes) throw new Refusal('wrong-offset', undefined, { 'upload-offset': received_bytes });
 }
 
 async function writeDurably(path: string, offset: number, block: Buffer): Promise<void> {
@@ -38,46 +44,39 @@ async function announceFile(transaction: Database, file: StoredFile): Promise<vo
   await history.append(records.map(({ entity, data }) => ({ entity, data: withFileArrived(data, file.id) })));
 }
 
-/**
- * Moving the count locks the file's row, so of two senders at one offset, on any servers, only one writes.
- * The count commits after the bytes are on disk, and counted bytes are never written again.
- */
-function storeBlock(
-  { database, mediaDir }: MediaStore,
-  file: StoredFile,
-  offset: number,
-  block: Buffer,
-): Promise<void> {
-  const received_bytes = offset + block.length;
-  return database.transaction().execute(async (transaction) => {
-    const { numUpdatedRows } = await transaction
-      .updateTable('files')
-      .set({ received_bytes })
-      .where('team_id', '=', file.team_id)
-      .where('id', '=', file.id)
-      .where('received_bytes', '=', offset)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw wrongOffset(await findFile(transaction, file.team_id, file.id));
+async function countBytes(transaction: Database, file: StoredFile, received_bytes: number): Promise<void> {
+  await transaction
+    .updateTable('files')
+    .set({ received_bytes })
+    .where('team_id', '=', file.team_id)
+    .where('id', '=', file.id)
+    .execute();
+  if (received_bytes === file.size_bytes) await announceFile(transaction, file);
+}
 
+/** Of two senders at one offset only one writes. Bytes are counted once on disk, and never written again. */
+function storeBlock({ lock, mediaDir }: Receiver, file: StoredFile, offset: number, block: Buffer): Promise<void> {
+  return lock(file, async (transact) => {
+    await transact(async (transaction) => requireOffset(await findFile(transaction, file.team_id, file.id), offset));
     await writeDurably(filePath(mediaDir, file), offset, block);
-    if (received_bytes === file.size_bytes) await announceFile(transaction, file);
+    await transact((transaction) => countBytes(transaction, file, offset + block.length));
   });
 }
 
 /** No lock is held while waiting for the network, so a stalled sender holds up nobody, its own retry included. */
 export async function receiveRange(
-  store: MediaStore,
+  receiver: Receiver,
   file: StoredFile,
   range: ByteRange,
   body: Readable,
 ): Promise<void> {
-  if (range.start !== file.received_bytes) throw wrongOffset(file);
+  requireOffset(file, range.start);
   let offset = range.start;
   let storing = Promise.resolve();
   try {
     for await (const block of blocksOf(body, range.length)) {
       await storing;
-      storing = storeBlock(store, file, offset, block);
+      storing = storeBlock(receiver, file, offset, block);
       // A failure is met at the next await; until then it must not count as unhandled.
       storing.catch(() => {});
       offset += block.length;

@@ -4,6 +4,7 @@ import { makeFolder } from '../disk';
 import { membershipOf } from '../http/access';
 import { inScope, noContent, type Api } from '../http/api';
 import { readContentRange } from './content-range';
+import { lockAcrossServers, lockInProcess } from './file-lock';
 import { findFile, openUpload, requireOwner, type MediaStore } from './files';
 import { receiveRange } from './receive';
 import { sendFile } from './send';
@@ -31,8 +32,9 @@ const UPLOAD = {
   response: { 204: noContent },
 };
 
-export async function addMediaRoutes(api: Api, store: MediaStore): Promise<void> {
-  const { database, mediaDir } = store;
+export async function addMediaRoutes(api: Api, store: MediaStore & { databaseUrl?: string }): Promise<void> {
+  const { database, mediaDir, databaseUrl } = store;
+  const lock = databaseUrl ? lockAcrossServers(database) : lockInProcess(database);
   await makeFolder(mediaDir).catch((error: Error) => {
     throw new Error(`Cannot use MEDIA_DIR (${mediaDir}): ${error.message}`, { cause: error });
   });
@@ -60,7 +62,7 @@ export async function addMediaRoutes(api: Api, store: MediaStore): Promise<void>
       const file = await findFile(database, teamId, request.params.id);
       requireOwner(file, userId);
       const range = readContentRange(request.raw.headers, file.size_bytes);
-      await receiveRange(store, file, range, request.raw);
+      await receiveRange({ mediaDir, lock }, file, range, request.raw);
       return reply
         .status(204)
         .header('upload-offset', range.start + range.length)

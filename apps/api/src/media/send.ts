@@ -20,12 +20,14 @@ export async function sendFile(
     contentType: false,
     cacheControl: false,
   });
-  if (statusCode === 404 || statusCode >= 500) throw new Error(`Cannot read ${path}.`);
-  if (statusCode >= 400) return reply.status(statusCode).headers(headers).send(stream);
+  if (statusCode === 416) throw new Refusal('bad-range', undefined, { 'content-range': `bytes */${file.size_bytes}` });
+  if (statusCode === 412) throw new Refusal('invalid', 'The file does not meet If-Match or If-Unmodified-Since.');
+  if (statusCode >= 400) throw new Error(`Cannot read ${path}.`);
   return reply
     .status(statusCode)
     .headers(headers)
     .type(file.mime_type)
+    .header('cache-control', 'private, no-cache')
     .header('content-security-policy', "default-src 'none'; media-src 'self'; style-src 'unsafe-inline'")
     .send(stream);
 }

@@ -1,8 +1,8 @@
-import type { PullPage, PullQuery } from '@fleetlog/shared';
+import type { PullPage } from '@fleetlog/shared';
 import type { Membership } from '../accounts/sessions';
 import { teamKey } from '../database/keys';
 import type { Database } from '../database/tables';
-import { readCursor, readMark, writeCursor, type Cursor } from './cursor';
+import { writeCursor, type Commit, type Cursor } from './cursor';
 import { LANES } from './entries';
 import { requireInHistory } from './history';
 
@@ -14,7 +14,8 @@ interface Room {
 /** A page ends with the row that reaches either bound. */
 const PAGE: Room = { rows: 1000, bytes: 1024 * 1024 };
 
-type StoredPage = Omit<PullPage, 'changes'> & { changes: string[] };
+/** A page whose changes are still the JSON that they are stored as. */
+export type StoredPage = Omit<PullPage, 'changes'> & { changes: string[] };
 
 interface Stretch {
   changes: string[];
@@ -62,11 +63,6 @@ async function beginFirstPull(snapshot: Database, teamId: string): Promise<Omit<
   return { units: 0, records: 0, progress: { sent: 0, total } };
 }
 
-/** Rows are stored as the JSON that is sent, so a page is joined and never parsed. */
-export function pageJson({ changes, ...rest }: StoredPage): string {
-  return `${JSON.stringify(rest).slice(0, -1)},"changes":[${changes.join(',')}]}`;
-}
-
 async function readPage(snapshot: Database, teamId: string, since: Cursor | undefined): Promise<StoredPage> {
   const head = await snapshot
     .selectFrom('teams')
@@ -91,12 +87,22 @@ async function readPage(snapshot: Database, teamId: string, since: Cursor | unde
   return { changes, cursor, hasMore, firstSync: progress && { unitsComplete, ...progress } };
 }
 
-export async function pull(database: Database, { teamId, head }: Membership, query: PullQuery): Promise<StoredPage> {
-  const since = query.since ? readCursor(query.since) : undefined;
-  if (since) await requireInHistory(database, teamId, head, since.head);
-  if (query.seen) await requireInHistory(database, teamId, head, readMark(query.seen));
+/** At most this many rows are still to be pulled. */
+export function rowsBehind({ head }: Membership, since: Cursor | undefined): number {
+  return head.position - (since ? Math.min(since.units, since.records) : 0);
+}
 
-  if (since?.units === head.position && since.records === head.position) {
+export async function pull(
+  database: Database,
+  membership: Membership,
+  since?: Cursor,
+  seen?: Commit,
+): Promise<StoredPage> {
+  const { teamId, head } = membership;
+  if (since) await requireInHistory(database, teamId, head, since.head);
+  if (seen) await requireInHistory(database, teamId, head, seen);
+
+  if (since && rowsBehind(membership, since) === 0) {
     return { changes: [], cursor: writeCursor(since), hasMore: false };
   }
   return database
