@@ -1,8 +1,16 @@
+import { BlankLabelsScreen } from '@/screens/BlankLabelsScreen';
+import { LabelScreen } from '@/screens/LabelScreen';
+import { LabelSheetsScreen } from '@/screens/LabelSheetsScreen';
 import type { ScreensOf } from './routes';
 
 export type LabelRoutes = {
   Label: { unitId: string };
   LabelSheets: undefined;
+  BlankLabels: undefined;
 };
 
-export const labelScreens: Partial<ScreensOf<LabelRoutes>> = {};
+export const labelScreens: ScreensOf<LabelRoutes> = {
+  Label: LabelScreen,
+  LabelSheets: LabelSheetsScreen,
+  BlankLabels: BlankLabelsScreen,
+};

@@ -1,0 +1,20 @@
+import { html, type Markup, type MarkupPart } from '@fleetlog/shared';
+import type { Box } from './stock';
+
+/** The drawing's unit is a tenth of a millimetre, because text engines space letters badly at a size of 2 or 3. */
+export function units(millimetres: number): number {
+  return Math.round(millimetres * 1e5) / 1e4;
+}
+
+export function placed({ x, y, width, height }: Box): Markup {
+  return html`x="${units(x)}" y="${units(y)}" width="${units(width)}" height="${units(height)}"`;
+}
+
+export function whiteOut(box: Box): Markup {
+  return html`<rect ${placed(box)} fill="#fff"/>`;
+}
+
+export function svgOf({ x, y, width, height }: Box, content: MarkupPart): Markup {
+  const view = [x, y, width, height].map(units).join(' ');
+  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="${view}" font-family="Arial, Helvetica, sans-serif" text-rendering="geometricPrecision">${content}</svg>`;
+}
