@@ -8,6 +8,7 @@ const PAPER_SHIFT = 1.5;
 /** All ink stays 3 mm inside. The rest is for letters that overhang. */
 const TEXT_MARGIN = 3.8;
 const PLACARD_MARGIN = 11;
+const CAPTION_OVERHANG = 2;
 const NARROWEST_COLUMN = 28;
 
 /** Shares of a label's width and height. */
@@ -56,7 +57,7 @@ export function arrange(label: Size, symbolSize: number): Arrangement {
       module,
       code,
       headline: band(PLACARD_MARGIN, code.y),
-      column: band(code.y + side, height - PLACARD_MARGIN),
+      column: band(code.y + side + CAPTION_OVERHANG, height - PLACARD_MARGIN),
     };
   }
 

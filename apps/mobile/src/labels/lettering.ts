@@ -13,12 +13,18 @@ export interface LabelContent {
   fleetNumber?: string | null;
 }
 
-const CAPTION = 'FLEET NO.';
-const CAPTION_TYPE = 1.9;
+interface Part {
+  top: number;
+  drawing: MarkupPart;
+}
+
 /** `EQ-` and the first group of its uuid, or the start of any other code: enough to find the unit by typing. */
 const BOLD_START = { generated: 11, other: 6 };
 /** The column of a small label. Type and spacing grow with a column's area. */
 const BASE_AREA = 1700;
+/** The most of a column that the value takes, and the most of the rest that the fleet number does. */
+const VALUE_SHARE = 0.3;
+const NUMBER_SHARE = 0.44;
 
 /** One line, with nothing that XML forbids. */
 function printable(text: string): string {
@@ -57,65 +63,64 @@ function fitValue(text: string, room: Box, scale: number): TextBlock {
   return single.lines[0]?.text === text && single.size >= 0.85 * wrapped.size ? single : wrapped;
 }
 
-function rule({ x, width }: Box, y: number, scale: number): Markup {
-  return html`<rect ${placed({ x, y, width, height: 0.3 * scale })}/>`;
-}
-
-/** A frame with its caption set into the top edge, as on a maker's plate. It stands at the foot of the room. */
-function numberPlate(
-  fleetNumber: string,
-  room: Box,
-  scale: number,
-  leastHeight: number,
-): { top: number; drawing: MarkupPart } {
+/** A frame with its caption set into the top edge, as on a maker's plate. It stands at the foot of its room. */
+function framed(caption: string, text: string, room: Box & { leastHeight?: number }, scale: number): Part {
   const [line, side, above, below] = [0.35 * scale, 2 * scale, 2.3 * scale, 0.7 * scale];
   const inside = { width: room.width - 2 * side, height: room.height - above - below };
-  const number = fitText(
-    fleetNumber,
-    'bold',
-    inside,
-    Math.max(9 * scale, Math.min(inside.height, inside.width / widthOf(fleetNumber, 'bold'))),
-  );
-  const caption = fitText(CAPTION, 'bold', inside, CAPTION_TYPE * scale);
-  const height = Math.max(number.height + above + below, Math.min(room.height, leastHeight));
+  const filling = Math.min(inside.height, inside.width / widthOf(text, 'bold'));
+  const entry = fitText(text, 'bold', inside, Math.max(9 * scale, filling));
+  const legend = fitText(caption, 'bold', inside, 1.9 * scale);
+  const height = Math.max(entry.height + above + below, Math.min(room.height, room.leastHeight ?? Infinity));
   const y = room.y + room.height - height;
   const frame = { x: room.x + line / 2, y, width: room.width - line, height };
-  const top = y - 0.36 * caption.size;
-  const notch = caption.size * widthOf(CAPTION, 'bold') + 1.4 * scale;
+  const top = y - 0.36 * legend.size;
+  const notch = legend.size * widthOf(caption, 'bold') + 1.4 * scale;
   const drawing = [
     html`<rect ${placed(frame)} rx="${units(1.1 * scale)}" fill="none" stroke="#000" stroke-width="${units(line)}"/>`,
-    whiteOut({ x: room.x + side - 0.6 * scale, y: top, width: notch, height: caption.height }),
-    boldText(caption, room.x + side + 0.1 * scale, top),
-    boldText(number, room.x + side, y + (height + above - below - number.height) / 2),
+    whiteOut({ x: room.x + side - 0.6 * scale, y: top, width: notch, height: legend.height }),
+    boldText(legend, room.x + side + 0.1 * scale, top),
+    boldText(entry, room.x + side, y + (height + above - below - entry.height) / 2),
   ];
   return { top, drawing };
 }
 
+/** The fleet number, or a rule for a unit that has none, standing on `foot`. */
+function numberPart(
+  { name, fleetNumber }: LabelContent,
+  { column, headline }: Arrangement,
+  foot: number,
+  scale: number,
+): Part {
+  if (name !== undefined && !fleetNumber) {
+    const top = foot - 0.3 * scale;
+    return { top, drawing: html`<rect ${placed({ ...column, y: top, height: foot - top })}/>` };
+  }
+  const height = (foot - column.y) * (headline ? 1 : NUMBER_SHARE);
+  const room = { ...column, y: foot - height, height, leastHeight: headline ? height : 0.28 * column.height };
+  return framed('FLEET NO.', printable(fleetNumber ?? ''), room, scale);
+}
+
+function nameText(name: string | undefined, room: Box, isHeadline: boolean, scale: number): MarkupPart {
+  if (name === undefined) return framed('UNIT', '', { ...room, height: room.height - scale }, scale).drawing;
+  const block = fitText(printable(name), 'bold', room, isHeadline ? 0.8 * room.height : 11 * scale);
+  return boldText(block, room.x, room.y + (isHeadline ? room.height - block.height : 0));
+}
+
 /** All but the code. The column fills from its foot: the value, the fleet number, then the name in what is left. */
-export function letteringOf({ value, name, fleetNumber }: LabelContent, { column, headline }: Arrangement): MarkupPart {
+export function letteringOf(content: LabelContent, arrangement: Arrangement): MarkupPart {
+  const { column, headline } = arrangement;
   const scale = Math.sqrt((column.width * column.height) / BASE_AREA);
-  const gap = 1.4 * scale;
-
-  const code = fitValue(printable(shownCode(value)), { ...column, height: 0.3 * column.height }, scale);
-  const codeTop = column.y + column.height - code.height;
-  const foot = codeTop - gap;
-
-  const isBlank = name === undefined;
-  const plateHeight = headline ? foot - column.y - scale : 0.44 * (foot - column.y);
-  const plateRoom = { ...column, y: foot - plateHeight, height: plateHeight };
-  const plate =
-    isBlank || fleetNumber
-      ? numberPlate(printable(fleetNumber ?? ''), plateRoom, scale, headline ? plateHeight : 0.28 * column.height)
-      : { top: foot, drawing: rule(column, foot - 0.3 * scale, scale) };
-
-  const nameRoom = headline ?? { ...column, height: plate.top - gap / 2 - column.y };
-  const title = isBlank
-    ? fitText('UNIT', 'bold', nameRoom, CAPTION_TYPE * scale)
-    : fitText(printable(name), 'bold', nameRoom, headline ? 0.8 * headline.height : 11 * scale);
+  const value = fitValue(
+    printable(shownCode(content.value)),
+    { ...column, height: VALUE_SHARE * column.height },
+    scale,
+  );
+  const valueTop = column.y + column.height - value.height;
+  const number = numberPart(content, arrangement, valueTop - 1.4 * scale, scale);
+  const nameRoom = headline ?? { ...column, height: number.top - scale - column.y };
   return [
-    boldText(title, nameRoom.x, nameRoom.y + (headline && !isBlank ? headline.height - title.height : 0)),
-    isBlank && rule(nameRoom, nameRoom.y + nameRoom.height - gap, scale),
-    plate.drawing,
-    valueText(code, column.x, codeTop, BOLD_START[isGeneratedCode(value) ? 'generated' : 'other']),
+    nameText(content.name, nameRoom, Boolean(headline), scale),
+    number.drawing,
+    valueText(value, column.x, valueTop, BOLD_START[isGeneratedCode(content.value) ? 'generated' : 'other']),
   ];
 }

@@ -16,21 +16,23 @@ interface Props {
 
 /** The foot of a label screen. */
 export function PrintBar({ job, count, summary, onPrint, children }: Props): ReactElement {
-  if (job.progress) {
-    return (
-      <>
-        <ProgressBar label={`Preparing ${counted(count, 'label')}`} {...job.progress} />
-        <Button label="Cancel" onPress={job.cancel} />
-      </>
-    );
-  }
   return (
     <>
       <Notice tone="danger" message={job.task.error} />
-      <AppText kind="small" ink="inkSoft" centered aria-live="polite">
-        {summary && <AppText kind="smallStrong">{count > 0 ? `${summary}\n` : summary}</AppText>}
-        {count > 0 && 'Print at actual size (100%), on one side.'}
-      </AppText>
+      {job.progress ? (
+        // Not where "Print" is, or a double tap would cancel its own job.
+        <Row>
+          <Fill>
+            <ProgressBar label={`Preparing ${counted(count, 'label')}`} {...job.progress} />
+          </Fill>
+          <Button label="Cancel" onPress={job.cancel} />
+        </Row>
+      ) : (
+        <AppText kind="small" ink="inkSoft" centered aria-live="polite">
+          {summary && <AppText kind="smallStrong">{count > 0 ? `${summary}\n` : summary}</AppText>}
+          {count > 0 && 'Print at actual size (100%), on one side.'}
+        </AppText>
+      )}
       {children}
       <Button
         label="Print"
