@@ -3,6 +3,7 @@ import { launchOptions } from './scripts/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
   timeout: 120_000,

@@ -2,13 +2,19 @@ import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-/** Asks the first time only, and looks again whenever the app returns, as it does from Settings. */
+let hasAskedSinceLaunch = false;
+
+/** Asks once, and looks again whenever the app returns, as it does from Settings. */
 export function useCameraAccess(): 'asking' | 'granted' | 'denied' {
   const [permission, request, refresh] = useCameraPermissions();
-  const isUndecided = permission?.status === PermissionStatus.UNDETERMINED;
+  // Android reports a lapsed "Only this time" as denied, though it would ask again.
+  const hasLapsed = permission?.granted === false && permission.canAskAgain && !hasAskedSinceLaunch;
+  const isUndecided = permission?.status === PermissionStatus.UNDETERMINED || hasLapsed;
 
   useEffect(() => {
-    if (isUndecided) void request();
+    if (!isUndecided) return;
+    hasAskedSinceLaunch = true;
+    void request();
   }, [isUndecided, request]);
 
   useEffect(() => {

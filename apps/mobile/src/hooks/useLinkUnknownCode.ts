@@ -14,7 +14,7 @@ export function useLinkUnknownCode(value: string): {
   const { run, isBusy, error } = useTask();
   const linkTo = (unit: Equipment): void =>
     run(async () => {
-      if (await setCode(unit, value)) showUnitAlone(navigation, { unitId: unit.id, isJustLinked: true });
+      if (await setCode(unit, value)) showUnitAlone(navigation, { unitId: unit.id, linkedCode: value });
     });
   return { linkTo, isLinking: isBusy, error };
 }

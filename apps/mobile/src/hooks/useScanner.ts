@@ -13,7 +13,7 @@ const VIBRATION_MS = 120;
 
 interface Scanner {
   onLook: (texts: string[]) => void;
-  onLive: () => void;
+  onRestart: () => void;
   readPhoto: () => Promise<void>;
   choose: (value: string) => void;
   /** Codes that were read together, for the user to choose from. */
@@ -79,7 +79,10 @@ export function useScanner(onCode: (value: string) => void | Promise<void>): Sca
 
   return {
     onLook,
-    onLive: useCallback(() => latch.resume(), [latch]),
+    onRestart: useCallback(() => {
+      latch.resume();
+      setStillInView(false);
+    }, [latch]),
     readPhoto,
     choose: (value) => void deliver(value),
     several,

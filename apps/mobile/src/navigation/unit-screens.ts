@@ -8,7 +8,11 @@ import { UnknownCodeScreen } from '@/screens/UnknownCodeScreen';
 import type { ScreensOf } from './routes';
 
 export type UnitRoutes = {
-  Unit: { unitId: string; isJustLinked?: boolean };
+  Unit: {
+    unitId: string;
+    /** The code that was linked to it a moment ago. */
+    linkedCode?: string;
+  };
   UnitForm: {
     unitId?: string;
     /** The code that the scanner did not know, which this form is to give a unit. */

@@ -35,7 +35,7 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
   function showSaved(savedId: string): void {
     allowLeaving();
     if (unitId) navigation.goBack();
-    else showUnitAlone(navigation, { unitId: savedId, isJustLinked: Boolean(unknownCode && code) });
+    else showUnitAlone(navigation, { unitId: savedId, linkedCode: unknownCode && code });
   }
 
   function showLabel(savedId: string): void {
@@ -46,7 +46,7 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
   async function takeInstead(twin: Equipment): Promise<void> {
     if (code && !(await setCode(twin, code))) return;
     allowLeaving();
-    showUnitAlone(navigation, { unitId: twin.id, isJustLinked: Boolean(code) });
+    showUnitAlone(navigation, { unitId: twin.id, linkedCode: code });
   }
 
   const onInstead = (twin: Equipment): void => task.run(() => takeInstead(twin));
@@ -62,6 +62,12 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
       exit="Cancel"
       footer={
         <>
+          <Notice
+            tone="caution"
+            message={others.holder && `This code opens ${others.holder.name}. Saving asks before it moves.`}
+          >
+            {holder && !unitId && <Button label="Open that unit instead" onPress={() => onInstead(holder)} />}
+          </Notice>
           <Notice tone="danger" message={task.error} />
           <Button label="Save" kind="main" isBusy={task.isBusy} onPress={() => task.run(() => save(showSaved))} />
         </>
@@ -81,12 +87,6 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
       <TwinNotices twins={others.twins} field="serialNumber" instead={instead} />
       <Panel>
         <FormField control={control} name="qrValue" label="QR code" {...CODE_INPUT} />
-        <Notice
-          tone="caution"
-          message={others.holder && `This code opens ${others.holder.name}. Saving asks before it moves.`}
-        >
-          {holder && !unitId && <Button label="Open that unit instead" onPress={() => onInstead(holder)} />}
-        </Notice>
         <CodeSources
           onGenerate={() => setValue('qrValue', engine.units.newCode(), AS_EDIT)}
           onScan={() => navigation.navigate('ScanForForm')}

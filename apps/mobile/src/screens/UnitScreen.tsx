@@ -20,7 +20,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactEle
   const unit = fleet.unit(route.params.unitId);
   const records = useMemo(() => (unit ? fleet.recordsOf(unit.id) : []), [fleet, unit]);
   if (!unit) return <UnitGone />;
-  const { isJustLinked } = route.params;
+  const { linkedCode } = route.params;
 
   async function remove({ id, name }: Equipment): Promise<void> {
     const message = `${name} and its ${counted(records.length, 'record')} will be deleted for the whole team.`;
@@ -51,12 +51,12 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactEle
           <Row wraps>
             <Button
               label="New installation"
-              kind={isJustLinked ? 'plain' : 'main'}
+              kind={linkedCode ? 'plain' : 'main'}
               icon="add"
               grows
               onPress={() => navigation.navigate('RecordEditor', { unitId: unit.id })}
             />
-            {isJustLinked && (
+            {linkedCode && (
               <Button
                 label="Scan next"
                 kind="main"
@@ -76,9 +76,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactEle
         )}
         ListHeaderComponent={
           <>
-            {isJustLinked && unit.qrValue !== null && (
-              <Notice tone="good" message="Linked. Its code now opens this unit." />
-            )}
+            {linkedCode === unit.qrValue && <Notice tone="good" message="Linked. Its code now opens this unit." />}
             <UnitPlate unit={unit} />
             <CodeDisputes unit={unit} task={task} />
             <UnitCode unit={unit} task={task} />
@@ -90,7 +88,9 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactEle
           </>
         }
         ListEmptyComponent={
-          historyComplete ? <Vacancy icon="clipboard-outline" title="No installations yet" /> : undefined
+          historyComplete ? (
+            <Vacancy icon="clipboard-outline" title="No installations yet" message="Log the first one below." />
+          ) : undefined
         }
       />
     </Screen>

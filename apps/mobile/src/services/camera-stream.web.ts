@@ -65,12 +65,14 @@ export function stateAfter(error: unknown): CameraState {
   return { kind: name === 'NotFoundError' ? 'absent' : 'failed' };
 }
 
-/** Resolves when the permission changes or a camera is plugged in. */
+/** Resolves when the permission changes, a camera is plugged in, or the user comes back from the system's settings. */
 export function onCameraMayBeAllowed(signal: AbortSignal): Promise<unknown> {
   return new Promise((resolve) => {
-    navigator.mediaDevices.addEventListener('devicechange', resolve, { once: true, signal });
-    void navigator.permissions
-      .query({ name: 'camera' })
-      .then((permission) => permission.addEventListener('change', resolve, { once: true, signal }));
+    const on = (target: EventTarget, event: string): void =>
+      target.addEventListener(event, resolve, { once: true, signal });
+    on(navigator.mediaDevices, 'devicechange');
+    on(document, 'visibilitychange');
+    on(window, 'focus');
+    void navigator.permissions.query({ name: 'camera' }).then((permission) => on(permission, 'change'));
   });
 }

@@ -1,6 +1,7 @@
 import { EQUIPMENT_TYPE_NAMES, EQUIPMENT_TYPES, type EquipmentType } from '@fleetlog/shared';
 import type { ReactElement } from 'react';
-import { Choice, Row } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { AppText, Choice, Row } from '@/components/ui';
 
 export function TypeChoices({
   value,
@@ -11,6 +12,9 @@ export function TypeChoices({
 }): ReactElement {
   return (
     <Row wraps role="radiogroup" aria-label="Type">
+      <AppText kind="smallStrong" ink="inkSoft" aria-hidden style={styles.label}>
+        Type
+      </AppText>
       {EQUIPMENT_TYPES.map((type) => (
         <Choice
           key={type}
@@ -22,3 +26,5 @@ export function TypeChoices({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ label: { width: '100%' } });

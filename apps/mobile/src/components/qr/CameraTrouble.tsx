@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Notice, Panel, Vacancy } from '@/components/ui';
 import type { CameraState } from './code-camera.types';
 
@@ -22,7 +23,7 @@ interface Props {
 export function CameraTrouble({ camera, onRetry }: Props): ReactElement {
   const [directions, setDirections] = useState<string | void>();
   return (
-    <Panel style={{ padding: 0 }}>
+    <Panel style={styles.panel}>
       <Vacancy icon="videocam-off-outline" {...TROUBLES[camera.kind]}>
         {camera.kind === 'denied' && (
           <Button
@@ -38,3 +39,5 @@ export function CameraTrouble({ camera, onRetry }: Props): ReactElement {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ panel: { padding: 0 } });

@@ -36,7 +36,8 @@ export function Scanner({ onCode, onUnit }: Props): ReactElement {
       <Viewfinder
         isOn={isFocused && isForeground}
         isShrunk={typed.text !== '' || scanner.several.length > 0}
-        onLive={scanner.onLive}
+        onRestart={scanner.onRestart}
+        onRepeat={scanner.repeat}
         onLook={scanner.onLook}
       />
       <Notice tone="danger" message={scanner.problem} />
@@ -54,9 +55,6 @@ export function Scanner({ onCode, onUnit }: Props): ReactElement {
         />
       )}
       <Button label="Scan from a photo" icon="image-outline" onPress={() => void scanner.readPhoto()} />
-      {scanner.repeat && (
-        <Button label="Read the same label again" kind="quiet" icon="refresh" onPress={scanner.repeat} />
-      )}
     </>
   );
 }

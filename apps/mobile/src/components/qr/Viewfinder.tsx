@@ -1,44 +1,47 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Icon, Row, Tappable, type IconName } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Icon, Row, Tappable, type IconName } from '@/components/ui';
 import { color, corner, gap, touch } from '@/theme';
 import { AimingFrame } from './AimingFrame';
 import { CameraTrouble } from './CameraTrouble';
 import { ZOOM_FACTORS, type CameraState, type ZoomFactor } from './code-camera.types';
 import { CodeCamera } from './CodeCamera';
 
-const SHRUNK_HEIGHT = 84;
-
 interface Props {
   isOn: boolean;
   /** Makes room for what is typed or offered beneath it, and keeps scanning. */
   isShrunk: boolean;
-  onLive: () => void;
+  onRestart: () => void;
   onLook: (texts: string[]) => void;
+  onRepeat: (() => void) | undefined;
 }
 
 /** Torch and zoom keep their setting from one machine to the next. */
-export function Viewfinder({ isOn, isShrunk, onLive, onLook }: Props): ReactElement {
+export function Viewfinder({ isOn, isShrunk, onRestart, onLook, onRepeat }: Props): ReactElement {
   const [camera, setCamera] = useState<CameraState>({ kind: 'starting' });
   const [starts, setStarts] = useState(0);
   const [isTorchOn, setTorchOn] = useState(false);
   const [zoom, setZoom] = useState<ZoomFactor>(1);
-  const fullHeight = useWindowDimensions().height / 2;
   const isWorking = camera.kind === 'starting' || camera.kind === 'live';
 
   const onState = useCallback(
     (state: CameraState) => {
-      if (state.kind === 'live') onLive();
+      onRestart();
       setCamera(state);
     },
-    [onLive],
+    [onRestart],
   );
 
   return (
     <>
-      <View style={[styles.window, { height: isShrunk ? SHRUNK_HEIGHT : fullHeight }, !isWorking && styles.hidden]}>
+      <View style={[styles.window, isShrunk ? styles.shrunk : styles.full, !isWorking && styles.hidden]}>
         {isOn && <CodeCamera key={starts} isTorchOn={isTorchOn} zoom={zoom} onState={onState} onLook={onLook} />}
         {!isShrunk && <AimingFrame hint={camera.kind === 'live' ? 'Point at a label' : 'Starting the camera'} />}
+        {!isShrunk && onRepeat && (
+          <View style={styles.repeat}>
+            <Button label="Read the same label again" icon="refresh" onPress={onRepeat} />
+          </View>
+        )}
         {camera.kind === 'live' && (
           <Row style={styles.controls}>
             {camera.hasTorch && (
@@ -100,6 +103,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: color.field,
   },
+  full: { flexGrow: 1, minHeight: 240 },
+  shrunk: { height: touch.main + 2 * gap.usual },
+  repeat: { position: 'absolute', top: gap.usual, left: gap.usual, right: gap.usual },
   hidden: { display: 'none' },
   controls: {
     position: 'absolute',
