@@ -43,7 +43,8 @@ test('at least 45 of 52 real pictures open the right unit through the camera, an
     await phone.show(readFileSync(join(folder, file)));
     const outcome = await outcomeOf(phone, vibrations);
     // Where a picture's text is not its listed answer, "Unknown code" is right, though it does not count.
-    if (outcome && outcome !== 'Unknown code') expect(outcome, file).toBe(texts.includes(text) ? `Unit ${texts.indexOf(text)}` : TOO_LONG);
+    if (outcome && outcome !== 'Unknown code')
+      expect(outcome, file).toBe(texts.includes(text) ? `Unit ${texts.indexOf(text)}` : TOO_LONG);
     else unread.push(outcome ? `${file} (${outcome})` : file);
   }
   console.log(`Read ${answers.length - unread.length} of ${answers.length} pictures. Unread: ${unread.join(', ')}`);

@@ -4,7 +4,12 @@ import { installDebianPackages } from './debian.js';
 import { run } from './run.js';
 
 // The label tests print Chinese and Arabic names in the system's fonts.
-installDebianPackages(['fonts-liberation', 'fonts-noto-core', 'fonts-noto-cjk', ...(findChromium() ? [] : ['chromium'])]);
+installDebianPackages([
+  'fonts-liberation',
+  'fonts-noto-core',
+  'fonts-noto-cjk',
+  ...(findChromium() ? [] : ['chromium']),
+]);
 if (!findChromium()) run('npx playwright install --with-deps chromium');
 
 run('npm run lint');

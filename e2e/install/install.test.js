@@ -18,7 +18,8 @@ function npm(cwd, ...words) {
 }
 
 const SOURCES = {
-  'a tarball from npm pack': (folder) => join(folder, npm(ROOT, 'pack', '--silent', '--pack-destination', folder).trim().split('\n').at(-1)),
+  'a tarball from npm pack': (folder) =>
+    join(folder, npm(ROOT, 'pack', '--silent', '--pack-destination', folder).trim().split('\n').at(-1)),
   'a git URL': () => `git+${pathToFileURL(ROOT)}`,
 };
 
