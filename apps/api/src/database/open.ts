@@ -1,7 +1,15 @@
 import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+  type Dialect,
+  type DialectAdapter,
+  type SqliteDatabase,
+} from 'kysely';
 import pg from 'pg';
 import { makeFolder } from '../disk';
 import type { Settings } from '../settings';
@@ -21,7 +29,23 @@ class EmbeddedDialect extends SqliteDialect {
   }
 }
 
-async function openDurably(file: string): Promise<Sqlite.Database> {
+/** Values always travel as parameters, so there are few distinct statements, and each is compiled once. */
+function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    prepare(text) {
+      const statement = statements.get(text) ?? connection.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+}
+
+async function openDurably(file: string): Promise<SqliteDatabase> {
   await makeFolder(dirname(file));
   const connection = new Sqlite(file);
   // Larger pages take a third off the commit of a large push. The log is folded back every 8 MiB.
@@ -33,7 +57,7 @@ async function openDurably(file: string): Promise<Sqlite.Database> {
   connection.pragma('fullfsync = ON');
   // A statement of many rows keeps an undo log, which would otherwise spill to a file.
   connection.pragma('temp_store = MEMORY');
-  return connection;
+  return reusingStatements(connection);
 }
 
 function postgresDialect(connectionString: string): Dialect {
@@ -71,5 +95,5 @@ export function openDatabase({ databaseUrl, dataDir }: Pick<Settings, 'databaseU
 }
 
 export function openMemoryDatabase(): Promise<Database> {
-  return open(new EmbeddedDialect({ database: new Sqlite(':memory:') }), 'a database in memory');
+  return open(new EmbeddedDialect({ database: reusingStatements(new Sqlite(':memory:')) }), 'a database in memory');
 }

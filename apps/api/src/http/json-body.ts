@@ -15,12 +15,13 @@ const CLOSE_OBJECT = 0x7d;
 
 /** Parsing `[[[[…` or `[{},{},…` takes dozens of times its size in memory, so the shape is checked first. */
 function checkShape(json: Buffer): void {
+  const { length } = json;
   let depth = 0;
   let containers = 0;
-  for (let at = 0; at < json.length; at++) {
+  for (let at = 0; at < length; at++) {
     const byte = json[at];
     if (byte === QUOTE) {
-      while (++at < json.length && json[at] !== QUOTE) if (json[at] === BACKSLASH) at++;
+      while (++at < length && json[at] !== QUOTE) if (json[at] === BACKSLASH) at++;
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       if (++depth > MAX_DEPTH) throw new Refusal('invalid', `JSON may nest at most ${MAX_DEPTH} levels deep.`);
       if (++containers > MAX_CONTAINERS) {

@@ -7,8 +7,7 @@ import type { Database, Tables } from '../database/tables';
 export const LANES = { units: 0, records: 1 } as const;
 const KINDS: Record<Entity, number> = { team: 0, member: 1, equipment: 2, installation: 3, comment: 4 };
 
-/** Keeps a statement under SQLite's limit of 32,766 parameters. */
-const ROWS_PER_STATEMENT = 1000;
+const ROWS_PER_STATEMENT = 100;
 
 type ChangeOf<Kind extends Entity> = Extract<Change, { entity: Kind }>;
 type EntryQuery = SelectQueryBuilder<Tables, 'entries', { change: string }>;
