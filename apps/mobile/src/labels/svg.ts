@@ -16,5 +16,5 @@ export function whiteOut(box: Box): Markup {
 
 export function svgOf({ x, y, width, height }: Box, content: MarkupPart): Markup {
   const view = [x, y, width, height].map(units).join(' ');
-  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="${view}" font-family="Arial, Helvetica, sans-serif" text-rendering="geometricPrecision">${content}</svg>`;
+  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="${view}"><g font-family="Arial, Helvetica, sans-serif" text-rendering="geometricPrecision">${content}</g></svg>`;
 }

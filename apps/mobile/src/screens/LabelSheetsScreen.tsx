@@ -74,6 +74,7 @@ export function LabelSheetsScreen({ navigation }: ScreenProps<'LabelSheets'>): R
         ListHeaderComponent={
           <>
             <PaperPanel job={job} count={chosen.length} />
+            <FirstSyncProgress />
             <View style={styles.chooser}>
               <Row>
                 <Fill>

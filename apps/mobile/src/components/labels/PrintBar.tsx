@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Button, Notice, ProgressBar } from '@/components/ui';
+import { AppText, Button, Fill, Notice, ProgressBar, Row } from '@/components/ui';
 import type { LabelJob } from '@/hooks/useLabelJob';
 import { counted } from '@/utils/wording';
 
