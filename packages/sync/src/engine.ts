@@ -57,7 +57,7 @@ export class Engine {
     cache: Cache,
     outbox: Outbox,
   ) {
-    this.pictures = new SmallPictures(ports);
+    this.pictures = new SmallPictures(ports, (id) => this.replica.overlay.confirmed('installation', id));
     this.replica = new Replica(ports, cache, outbox, {
       onChanged: () => this.store.setState({ ...this.rows(), ...this.progress() }),
       onWork: this.syncSoon,

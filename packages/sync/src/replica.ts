@@ -18,8 +18,10 @@ export interface ReplicaEvents {
 /** This device's copy of the team's data. It keeps the cache, the outbox and what screens see in step. */
 export class Replica {
   readonly overlay: Overlay;
-  /** The records open in an editor. Their edits stay here until it closes. */
+  /** The records open in an editor. */
   readonly openRecords: string[] = [];
+  /** Items that stay here until an editor closes, each with the id of its record. */
+  readonly held = new Map<string, string>();
   /** Items that the server has taken. They stay in the outbox until a pull has stored their rows. */
   readonly answered = new Set<string>();
   readonly loaded = new Set<Shelf>();

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { DAY } from './support/clock';
-import { holdingAnswers, losingAnswers, offline, only, PULL, PUSH, timingOut } from './support/network';
+import { CHUNK, holdingAnswers, losingAnswers, offline, only, PULL, PUSH, timingOut } from './support/network';
 import {
   addComment,
   addRecord,
@@ -134,4 +134,21 @@ test('a long outbox goes in order, in pushes of at most 500 items and a megabyte
   expect(Math.max(...bodies.map(({ length }) => length))).toBeLessThan(1024 * 1024);
   expect(ben.fleet.unit(loader)?.model).toBe('M519');
   expectAgreement(ben, await yard.rows());
+});
+
+test('a submission that was taken back is not completed by its uploads while the editor is open', async ({
+  yard,
+  ben,
+  loader,
+}) => {
+  await ben.connect(only(CHUNK, offline));
+  const id = await addRecord(ben, loader, { submitRequested: true, steps: [stepWith(await capture(ben))] });
+  await ben.connect(offline);
+  await ben.engine.records.revertToDraft(id);
+  const record = ben.engine.records.open(id);
+  await record.save({ ...record.content, title: 'Mended' });
+  await ben.connect();
+  await record.close();
+  await yard.settle();
+  expect(await yard.rows()).toMatchObject({ installation: [{ title: 'Mended', status: 'draft' }], comment: [] });
 });

@@ -45,6 +45,7 @@ export const equipmentSchema = unitFieldsSchema.extend({
   qrValue: z.string().nullable(),
   refusedQrValues: z.array(z.string()),
   mergedInto: z.guid().nullable(),
+  lastEditId: z.guid().optional().describe('The last `upsert` of this unit that the server took.'),
 });
 export type Equipment = z.output<typeof equipmentSchema>;
 

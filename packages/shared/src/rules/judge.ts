@@ -11,7 +11,7 @@ import type { Occasion, Verdict } from './verdict';
 export function judgeEdit(ledger: Ledger, edit: Edit, occasion: Occasion, heldFiles: ReadonlySet<string>): Verdict {
   switch (edit.entity) {
     case 'equipment':
-      if (edit.op === 'upsert') return judgeUnitEdit(ledger, edit.entityId, edit.payload, occasion);
+      if (edit.op === 'upsert') return judgeUnitEdit(ledger, edit, occasion);
       if (edit.payload?.mergeInto) return judgeMerge(ledger, edit.entityId, edit.payload.mergeInto, occasion);
       return judgeUnitDeletion(ledger, edit.entityId, occasion);
     case 'installation':

@@ -55,13 +55,18 @@ export class Ledger {
 
   /** The unit that now stands for `id`, followed through every merge. It may be deleted. */
   survivorOf(id: string): Equipment | undefined {
-    const visited = new Set<Equipment>();
-    let unit = this.units.get(id);
-    while (unit?.mergedInto && !visited.has(unit)) {
-      visited.add(unit);
-      unit = this.units.get(unit.mergedInto);
+    return this.units.get(this.survivorIdOf(id));
+  }
+
+  /** The bound ends the walk even if rows from different moments form a ring. */
+  protected survivorIdOf(id: string): string {
+    let survivorId = id;
+    for (let hops = 0; hops < this.units.size; hops++) {
+      const next = this.units.get(survivorId)?.mergedInto;
+      if (!next) break;
+      survivorId = next;
     }
-    return unit;
+    return survivorId;
   }
 
   protected index({ entity, data }: Change): void {

@@ -30,13 +30,17 @@ function newUnit(id: string, { name, type }: EquipmentPayload, occasion: Occasio
   };
 }
 
-export function judgeUnitEdit(ledger: Ledger, id: string, payload: EquipmentPayload, occasion: Occasion): Verdict {
+export function judgeUnitEdit(
+  ledger: Ledger,
+  { id: lastEditId, entityId: id, payload }: { id: string; entityId: string; payload: EquipmentPayload },
+  occasion: Occasion,
+): Verdict {
   const current = ledger.units.get(id) ?? newUnit(id, payload, occasion);
   if (!current) return rejected('unitIncomplete');
   if (current.deletedAt) return rejected('unitDeleted');
 
   const { qrValue, qrWas, qrTakenFrom, qrDismiss, ...fields } = payload;
-  const edited = touched({ ...current, ...fields }, occasion);
+  const edited = touched({ ...current, ...fields, lastEditId }, occasion);
   const claim = judgeClaim(edited, payload, (value) => ledger.unitsByCode.get(value));
   if (claim.kind === 'refused') {
     return conflict(claim.code, unitChanges(claim.unit, claim.holder), unitChanges(claim.unit));

@@ -25,6 +25,7 @@ export class OpenRecord {
     this.editId = replica.ports.newId();
     this.after = replica.overlay.shownEditOf(id);
     replica.openRecords.push(id);
+    replica.held.set(this.editId, id);
   }
 
   /** Refuses only invalid content. If the record was locked or deleted meanwhile, the work is still kept. */
@@ -41,8 +42,9 @@ export class OpenRecord {
     if (!this.isOpen) return;
     this.isOpen = false;
     await this.replica.saves.finished();
-    const { openRecords, events } = this.replica;
+    const { openRecords, held, events } = this.replica;
     openRecords.splice(openRecords.indexOf(this.id), 1);
+    for (const [editId, recordId] of held) if (!openRecords.includes(recordId)) held.delete(editId);
     events.onWork();
   }
 

@@ -54,18 +54,22 @@ export function unsentWorkOf(items: readonly OutboxItem[], ledger: Ledger): Unse
   });
 }
 
+/** Each goes after what it hangs from, and deletions last. */
+function rankOf({ op, entity }: Edit): number {
+  return op === 'upsert' ? { equipment: 0, installation: 1, comment: 2 }[entity] : entity === 'equipment' ? 4 : 3;
+}
+
 export class UnsentActions {
   constructor(private readonly replica: Replica) {}
 
   sendAgain(ids: string[]): Promise<void> {
-    const items = this.setAside(ids);
+    const { ledger, outbox } = this.replica;
+    const items = this.setAside(ids).sort((a, b) => rankOf(a.edit) - rankOf(b.edit) || a.position - b.position);
     // If its owner has sent a unit again by now, this device's older copy must not overwrite it.
-    const lacking = items.filter(
-      ({ edit, isTeammatesUnit }) => !isTeammatesUnit || !this.replica.ledger.units.has(edit.entityId),
-    );
+    const lacking = items.filter(({ edit, isTeammatesUnit }) => !isTeammatesUnit || !ledger.units.has(edit.entityId));
     return this.exchange(
       items,
-      lacking.map(({ refusal, ...item }) => item),
+      lacking.map(({ refusal, ...item }) => ({ ...item, position: outbox.nextPosition() })),
     );
   }
 

@@ -37,20 +37,21 @@ export class Captures {
   }
 
   awaited(): Capture[] {
-    return [...this.byId.values()].filter(({ id }) => this.replica.ledger.recordsByAwaitedFile.countUnder(id) > 0);
+    return [...this.byId.values()].filter(
+      ({ id }) => this.isListedAsAwaited(id) && this.recordsAwaiting(id).length > 0,
+    );
   }
 
   /** The server's own copy of a record says that it lacks this file. */
   isAwaitedByServer(fileId: string): boolean {
-    const { ledger, overlay } = this.replica;
-    const records = ledger.recordsByAwaitedFile.rowsUnder(fileId);
-    return records.some(({ id }) => overlay.confirmed('installation', id)?.awaitedFiles.includes(fileId));
+    const copies = this.recordsAwaiting(fileId).map(({ id }) => this.replica.overlay.confirmed('installation', id));
+    return copies.some((copy) => copy?.awaitedFiles.includes(fileId));
   }
 
   /** Some record that awaits this file needs nothing more from this device. */
   isLastOfItsRecord(fileId: string, uploaded: ReadonlySet<string>): boolean {
-    const records = this.replica.ledger.recordsByAwaitedFile.rowsUnder(fileId);
-    return records.some(({ awaitedFiles }) => awaitedFiles.every((id) => uploaded.has(id) || !this.byId.has(id)));
+    const isDone = (id: string): boolean => uploaded.has(id) || !this.byId.has(id);
+    return this.recordsAwaiting(fileId).some(({ awaitedFiles }) => awaitedFiles.every(isDone));
   }
 
   /** Frees the room of old originals. Only after a whole pull is it known that nothing awaits them. */
@@ -64,10 +65,19 @@ export class Captures {
       .items()
       .filter(isRecordItem)
       .flatMap(({ edit }) => fileIdsOf(edit.payload));
-    const needed = new Set([...unconfirmed, ...this.awaited().map(({ id }) => id)]);
-    const spent = old.filter(({ id }) => !needed.has(id));
+    const needed = new Set(unconfirmed);
+    const spent = old.filter(({ id }) => !needed.has(id) && !this.isListedAsAwaited(id));
     for (const { id } of spent) this.byId.delete(id);
     for (const { id, isSmallPicture } of spent) if (!isSmallPicture) await this.files.remove(id);
     await this.disk.remove(spent.map(({ id }) => this.disk.keys.captures + id));
+  }
+
+  /** Deleted records count: a teammate's refused edit, saved to another unit, brings their files back. */
+  private isListedAsAwaited(fileId: string): boolean {
+    return this.replica.ledger.recordsByAwaitedFile.countUnder(fileId) > 0;
+  }
+
+  private recordsAwaiting(fileId: string): Installation[] {
+    return this.replica.ledger.recordsByAwaitedFile.rowsUnder(fileId).filter(({ deletedAt }) => !deletedAt);
   }
 }

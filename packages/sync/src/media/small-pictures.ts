@@ -1,24 +1,33 @@
-import { mediaOf, type Change } from '@fleetlog/shared';
+import { mediaOf, type Change, type Installation } from '@fleetlog/shared';
 import type { EnginePorts } from '../ports';
 import { Rerunnable } from '../turns';
 
 const PARALLEL_DOWNLOADS = 4;
-const TRIES = 3;
+
+function heldPicturesOf(record: Installation | undefined): string[] {
+  const ids: string[] = [];
+  if (!record || record.deletedAt) return ids;
+  for (const { thumbnailId: id } of mediaOf(record)) if (id && !record.awaitedFiles.includes(id)) ids.push(id);
+  return ids;
+}
 
 /** Keeps every record's small pictures on the device, so that history and PDFs work with no signal. */
 export class SmallPictures {
   private readonly runs = new Rerunnable(() => this.downloadWanted());
-  private readonly unread: Change[][] = [];
   private readonly downloads = new Map<string, Promise<void>>();
-  private wanted: { id: string; tries: number }[] = [];
-  /** On the device, or already in `wanted`. */
-  private known?: Set<string>;
+  /** The records that may lack a picture here, oldest first. */
+  private readonly unchecked = new Set<string>();
+  private readonly failed = new Set<string>();
+  private onDevice?: Set<string>;
   private isStopped = false;
 
-  constructor(private readonly ports: Pick<EnginePorts, 'api' | 'files'>) {}
+  constructor(
+    private readonly ports: Pick<EnginePorts, 'api' | 'files'>,
+    private readonly serverCopyOf: (recordId: string) => Installation | undefined,
+  ) {}
 
   note(changes: Change[]): void {
-    this.unread.push(changes);
+    for (const { entity, data } of changes) if (entity === 'installation') this.unchecked.add(data.id);
   }
 
   /** A picture that cannot be fetched now is tried again after the next sync. */
@@ -50,28 +59,25 @@ export class SmallPictures {
   }
 
   private async downloadWanted(): Promise<void> {
-    const known = (this.known ??= new Set(await this.ports.files.ids()));
-    for (const { entity, data } of this.unread.splice(0).flat()) {
-      if (entity !== 'installation' || data.deletedAt) continue;
-      for (const { thumbnailId: id } of mediaOf(data)) {
-        if (!id || known.has(id) || data.awaitedFiles.includes(id)) continue;
-        known.add(id);
-        this.wanted.push({ id, tries: 0 });
-      }
+    const onDevice = (this.onDevice ??= new Set(await this.ports.files.ids()));
+    const missing = new Set<string>();
+    for (const recordId of this.unchecked) {
+      const lacking = heldPicturesOf(this.serverCopyOf(recordId)).filter((id) => !onDevice.has(id));
+      for (const id of lacking) missing.add(id);
+      if (lacking.length === 0) this.unchecked.delete(recordId);
     }
-    const failed = await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, () => this.downloadUntilOneFails()));
-    for (const picture of failed.flat()) {
-      // One that is given up is wanted again with the next copy of its record, or the next app start.
-      if (picture.tries < TRIES) this.wanted.unshift(picture);
-      else known.delete(picture.id);
-    }
-  }
 
-  /** Newest first. Stopping at a failure keeps a lost signal from running through the whole list. */
-  private async downloadUntilOneFails(): Promise<SmallPictures['wanted']> {
-    for (let next = this.wanted.pop(); next && !this.isStopped; next = this.wanted.pop()) {
-      if (!(await this.ensure(next.id))) return [{ id: next.id, tries: next.tries + 1 }];
-    }
-    return [];
+    // Taken from the end: the newest first, and last those that failed before, so that they block no others.
+    const retries = [...this.failed].filter((id) => missing.delete(id));
+    const queue = [...retries.reverse(), ...missing];
+    const downloadUntilOneFails = async (): Promise<void> => {
+      for (let id = queue.pop(); id && !this.isStopped; id = queue.pop()) {
+        this.failed.delete(id);
+        // Stopping keeps a lost signal from running through the whole queue.
+        if (!(await this.ensure(id))) return void this.failed.add(id);
+        onDevice.add(id);
+      }
+    };
+    await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, downloadUntilOneFails));
   }
 }

@@ -98,6 +98,7 @@ export class Uploader {
     const { api, files } = this.ports;
     const { id, kind, mimeType, sizeBytes } = capture;
     let offset = await api.openUpload({ id, kind, mimeType, sizeBytes });
+    const wasWhole = offset === sizeBytes;
     this.activeId = id;
     while (offset < sizeBytes) {
       await this.noteOffset(id, offset);
@@ -113,7 +114,7 @@ export class Uploader {
     }
     await this.noteOffset(id, offset);
     this.uploaded.add(id);
-    if (this.captures.isLastOfItsRecord(id, this.uploaded)) this.events.onUploaded();
+    if (!wasWhole && this.captures.isLastOfItsRecord(id, this.uploaded)) this.events.onUploaded();
   }
 
   /** An upload that is still gaining ground is not failing. */

@@ -7,6 +7,7 @@ import {
   type Entity,
   type Equipment,
   type Installation,
+  type RecordContent,
   type RowOf,
 } from '@fleetlog/shared';
 import { recordEdit } from '../actions/open-record';
@@ -23,6 +24,10 @@ export type LostEdit = { intent: Intent } & Pick<OutboxItem, 'knownUpTo' | 'isTe
  */
 export function versionToResendAt(knownUpTo: string, theirs: Installation | undefined): number {
   return theirs && theirs.updatedAt <= knownUpTo ? theirs.version : 0;
+}
+
+function hasContent(record: Installation, content: RecordContent): boolean {
+  return JSON.stringify(contentOf(record)) === JSON.stringify(content);
 }
 
 /** What this user did and a restored server lacks. Both overlays have the outbox laid over them. */
@@ -66,12 +71,15 @@ export class LostWork {
   private isLostRecord(ours: Installation): boolean {
     const theirs = this.after.confirmed('installation', ours.id);
     if (ours.deletedAt || !this.lacksOwnEdit(ours, theirs)) return false;
-    if (theirs && JSON.stringify(contentOf(theirs)) === JSON.stringify(contentOf(ours))) return false;
-    // An edit in the outbox holds the whole record: one built on this copy, or the very one that made it.
-    const madeFrom = ours.updatedBy === this.userId ? ours.version - 1 : ours.version;
-    return !this.recordItems.some(
-      ({ edit, refusal }) => edit.entityId === ours.id && edit.version >= madeFrom && !refusal,
-    );
+    if (theirs && hasContent(theirs, contentOf(ours))) return false;
+    return !this.recordItems.some((item) => item.edit.entityId === ours.id && this.carries(item, ours));
+  }
+
+  /** An edit holds the whole record, so it stands for the copy that it made and for any that it was built on. */
+  private carries({ edit, refusal, after, knownUpTo }: RecordItem, copy: Installation): boolean {
+    if (knownUpTo !== undefined && refusal) return knownUpTo >= copy.updatedAt;
+    const isBuiltOnIt = edit.version >= copy.version && !this.recordItems.some((other) => other.edit.id === after);
+    return !refusal && (isBuiltOnIt || hasContent(copy, edit.payload));
   }
 
   private unitEdits(confirmed: Equipment, isRecordedOn: boolean): LostEdit[] {

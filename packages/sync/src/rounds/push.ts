@@ -12,9 +12,9 @@ function setAside(item: OutboxItem, { code, detail = '' }: PushResult): OutboxIt
 }
 
 function settleLostRecordEdit(replica: Replica, item: RecordItem, result: PushResult): void {
-  const { outbox, ledger, ports, openRecords } = replica;
+  const { outbox, ledger, ports, openRecords, held } = replica;
   // An editor is building on it. Sent again once that closes, it gets the same answer.
-  if (openRecords.includes(item.edit.entityId)) return;
+  if (openRecords.includes(item.edit.entityId)) return void held.set(item.edit.id, item.edit.entityId);
 
   const { all, latest } = lineageOf(item, outbox.items());
   const winner = result.changes?.find((change) => change.entity === 'installation')?.data;
@@ -67,7 +67,7 @@ export function itemsToPush(replica: Replica, attempts: Attempts): OutboxItem[] 
   const unstored = replica.outbox.unstoredItems();
   return readyItems(
     replica.waitingItems(),
-    (item) => attempts.isDue(item.edit.id) && !unstored.has(item) && !replica.openRecords.includes(item.edit.entityId),
+    (item) => attempts.isDue(item.edit.id) && !unstored.has(item) && !replica.held.has(item.edit.id),
   );
 }
 

@@ -18,8 +18,8 @@ async function pullEverything(api: Api, { ledger }: Overlay): Promise<PullPage> 
   return page;
 }
 
-function workKey({ edit: { id, ...content }, knownUpTo }: OutboxItem): string {
-  return knownUpTo === undefined ? JSON.stringify(content) : content.entityId + knownUpTo;
+function workKey({ edit: { id, ...content } }: OutboxItem): string {
+  return JSON.stringify(content);
 }
 
 /** Lost work is older than all that the outbox holds, and goes ahead of it. */

@@ -24,7 +24,8 @@ export class Disk {
   static async open(store: KeyValueStore, keys: StorageKeys): Promise<Disk> {
     const disk = new Disk(store, keys, await store.keys());
     const format = await disk.read<number>(keys.format);
-    if (format === undefined) await disk.save([[keys.format, STORE_FORMAT]]);
+    // A full device still opens. Data that has no mark is of the first format.
+    if (format === undefined) await disk.save([[keys.format, STORE_FORMAT]]).catch(() => undefined);
     else if (format > STORE_FORMAT) throw new Error('A newer version of the app stored this data. Update the app.');
     return disk;
   }

@@ -14,13 +14,26 @@ export class DeviceLedger extends Ledger {
     return this.directory.listings;
   }
 
-  /** A page can bring a code's new holder before it brings the old one's row, and the newer word stands. */
+  /** One edit can change several rows, and a page can end between them. The row that comes first speaks for the rest. */
   putPulled(change: Change): void {
-    if (change.entity === 'equipment' && !change.data.deletedAt && change.data.qrValue !== null) {
-      const holder = this.unitsByCode.get(change.data.qrValue);
-      if (holder && holder.id !== change.data.id) this.put({ entity: 'equipment', data: { ...holder, qrValue: null } });
+    const { entity, data } = change;
+    if (entity === 'installation') return this.putOnSurvivor(data);
+    if (entity === 'equipment' && !data.deletedAt && data.qrValue !== null) {
+      const holder = this.unitsByCode.get(data.qrValue);
+      if (holder && holder.id !== data.id) this.put({ entity, data: { ...holder, qrValue: null } });
     }
     this.put(change);
+    if (entity === 'equipment' && data.mergedInto) {
+      for (const record of this.recordsByUnit.rowsUnder(data.id)) this.putOnSurvivor(record);
+    }
+  }
+
+  private putOnSurvivor(record: Installation): void {
+    const equipmentId = record.deletedAt ? record.equipmentId : this.survivorIdOf(record.equipmentId);
+    this.put({
+      entity: 'installation',
+      data: equipmentId === record.equipmentId ? record : { ...record, equipmentId },
+    });
   }
 
   protected override index(change: Change): void {

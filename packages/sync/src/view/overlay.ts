@@ -51,7 +51,14 @@ export class Overlay {
   }
 
   layAll(items: readonly OutboxItem[]): void {
-    for (const item of items) if (!item.refusal) this.lay(item);
+    // A pull can overtake a lost answer. Claims laid over their own outcome would end links that they made.
+    const takenUpTo = new Map<string, number>();
+    for (const { edit, position } of items) {
+      if (this.ledger.units.get(edit.entityId)?.lastEditId === edit.id) takenUpTo.set(edit.entityId, position);
+    }
+    for (const item of items) {
+      if (!item.refusal && item.position > (takenUpTo.get(item.edit.entityId) ?? -Infinity)) this.lay(item);
+    }
   }
 
   lift(): void {

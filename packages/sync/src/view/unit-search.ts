@@ -80,11 +80,15 @@ export interface LikelyUnit {
 /** Units that an unknown code probably belongs to, the strongest reason first. */
 export function likelyUnits(listings: readonly Listing[], value: string): LikelyUnit[] {
   const key = looseKey(value);
+  // In a maker's web address, the separators of a serial number are escaped.
+  const unescaped = looseKey(value.replace(/%[23][\da-f]/gi, decodeURIComponent));
   const holds: Record<LikelyReason, (listing: Listing) => boolean> = {
     'refused-code': ({ unit }) => unit.refusedQrValues.includes(value),
     'similar-code': ({ code }) => key !== '' && code === key,
     'fleet-number': ({ fleetNumber }) => key !== '' && fleetNumber === key,
-    'serial-number': ({ serialNumber }) => serialNumber.length >= SHORTEST_TELLING_SERIAL && key.includes(serialNumber),
+    'serial-number': ({ serialNumber }) =>
+      serialNumber.length >= SHORTEST_TELLING_SERIAL &&
+      (key.includes(serialNumber) || unescaped.includes(serialNumber)),
   };
   const likely: LikelyUnit[] = [];
   for (const listing of listings) {

@@ -20,7 +20,7 @@ export class Scheduler {
   async advance(steps: number, isDone = () => false): Promise<void> {
     await callbacksHaveRun();
     for (let step = 0; step < steps && this.waiting.length > 0 && !isDone(); step++) {
-      if (step > 50_000) throw new Error('The phones never come to rest.');
+      if (step > 10_000) throw new Error('The phones never come to rest.');
       await this.waiting.splice(this.dice?.between(0, this.waiting.length - 1) ?? 0, 1)[0]();
       await callbacksHaveRun();
     }

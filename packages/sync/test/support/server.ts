@@ -1,6 +1,6 @@
-import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { anyPassword, buildApp, openMemoryDatabase } from '@fleetlog/api';
 import { sql, type Kysely } from 'kysely';
 import { afterAll, vi } from 'vitest';
@@ -8,8 +8,7 @@ import { START } from './clock';
 import type { Answer, Call } from './network';
 
 // The server syncs each upload to disk, which costs nothing on a file system in memory.
-const folder = mkdtempSync(join(existsSync('/dev/shm') ? '/dev/shm' : tmpdir(), 'fleetlog-sync-test-'));
-const mediaDir = join(folder, 'media');
+const mediaDir = mkdtempSync(join(existsSync('/dev/shm') ? '/dev/shm' : tmpdir(), 'fleetlog-sync-test-'));
 const database = await openMemoryDatabase();
 const app = buildApp({ database, mediaDir, passwords: anyPassword });
 await app.ready();
@@ -19,12 +18,12 @@ const anyTable = database as unknown as Kysely<Record<string, Record<string, unk
 afterAll(async () => {
   await app.close();
   await database.destroy();
-  rmSync(folder, { recursive: true, force: true });
+  rmSync(mediaDir, { recursive: true, force: true });
 });
 
 export interface Backup {
   rows: Record<string, unknown>[][];
-  media?: string;
+  files: [path: string, bytes: Buffer][];
 }
 
 /** The real server, called in this process. Its clock moves a second with each call. */
@@ -36,12 +35,17 @@ export const server = {
   },
 
   async backUp(): Promise<Backup> {
-    const media = mkdtempSync(join(folder, 'backup-'));
-    cpSync(mediaDir, media, { recursive: true });
-    return { rows: await Promise.all(tables.map((table) => anyTable.selectFrom(table).selectAll().execute())), media };
+    mkdirSync(mediaDir, { recursive: true });
+    const paths = readdirSync(mediaDir, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map(({ parentPath, name }) => join(parentPath, name));
+    return {
+      rows: await Promise.all(tables.map((table) => anyTable.selectFrom(table).selectAll().execute())),
+      files: paths.map((path) => [path, readFileSync(path)]),
+    };
   },
 
-  async restore({ rows, media }: Backup): Promise<void> {
+  async restore({ rows, files }: Backup): Promise<void> {
     await anyTable.transaction().execute(async (transaction) => {
       await sql`pragma defer_foreign_keys = on`.execute(transaction);
       for (const [index, table] of tables.entries()) {
@@ -50,13 +54,14 @@ export const server = {
       }
     });
     rmSync(mediaDir, { recursive: true, force: true });
-    if (media) cpSync(media, mediaDir, { recursive: true });
+    for (const [path, bytes] of files) {
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, bytes);
+    }
   },
 
   async wipe(): Promise<void> {
     vi.setSystemTime(START);
-    await this.restore({ rows: [] });
-    rmSync(folder, { recursive: true });
-    mkdirSync(mediaDir, { recursive: true });
+    await this.restore({ rows: [], files: [] });
   },
 };

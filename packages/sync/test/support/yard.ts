@@ -32,20 +32,25 @@ export function live<Row extends { deletedAt: string | null }>(rows: Row[]): Row
 
 /** One team on an otherwise empty server. Its admin is ada. */
 export class Yard {
-  private readonly names = new Set(['ada']);
-
   private constructor(
     /** The admin's, on no phone. */
     readonly api: Api,
+    private readonly names: Set<string>,
     readonly dice: Dice,
     readonly scheduler: Scheduler,
   ) {}
 
-  static async open(dice = new Dice(1), scheduler = new Scheduler()): Promise<Yard> {
+  static async open(): Promise<Yard> {
     await server.wipe();
     const { token } = await apiOf().signUp({ ...credentialsOf('ada'), displayName: 'ada' });
     await apiOf(token).createTeam('North Yard');
-    return new Yard(apiOf(token), dice, scheduler);
+    return new Yard(apiOf(token), new Set(['ada']), new Dice(1), new Scheduler());
+  }
+
+  /** The same team, where the seed decides every id and the order of all that happens. */
+  seeded(seed: number): Yard {
+    const dice = new Dice(seed);
+    return new Yard(this.api, this.names, dice, new Scheduler(dice));
   }
 
   /** Signs up and joins the team, as far as that is needed. */
@@ -58,8 +63,8 @@ export class Yard {
     return { token, user: { ...user, teamId } };
   }
 
-  async phone(name: string, signal = online): Promise<Phone> {
-    const phone = new Phone(await this.signIn(name), this.scheduler, this.dice.uuid);
+  async phone(user: string | Session, signal = online): Promise<Phone> {
+    const phone = new Phone(typeof user === 'string' ? await this.signIn(user) : user, this.scheduler, this.dice.uuid);
     await phone.restart(signal);
     return phone;
   }
