@@ -2,7 +2,7 @@ import { stageOf } from '@fleetlog/shared';
 import { describe, expect } from 'vitest';
 import { DAY } from './support/clock';
 import { answering, CHUNK, offline, online, only } from './support/network';
-import { addComment, addRecord, addUnit, bytesOf, capture, changeRecord, changeUnit, stepWith } from './support/work';
+import { addComment, addRecord, addUnit, bytesOf, capture, changeUnit, stepWith } from './support/work';
 import { live } from './support/yard';
 import { test } from './support/yard-test';
 

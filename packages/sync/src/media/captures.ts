@@ -1,4 +1,4 @@
-import { fileIdsOf, type OpenUpload } from '@fleetlog/shared';
+import { fileIdsOf, type Installation, type OpenUpload } from '@fleetlog/shared';
 import { isRecordItem } from '../outbox/item';
 import type { FileStore } from '../ports';
 import type { Replica } from '../replica';
