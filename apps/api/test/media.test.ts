@@ -117,16 +117,18 @@ test('the bytes that arrived before a cut are kept', async () => {
   await expect.poll(() => member.offsetOf(id), { timeout: 30_000 }).toBe(617);
 });
 
-test("a 200 MB video in one request raises the server's memory by less than 64 MB", async ({ annotate }) => {
+test.each([200, 32])("a 200 MB video in ranges of %i MB adds under 64 MB to the server's memory", async (megabytes) => {
   const apart = await serveApart(await freshEnvironment());
   const installer = (await crew(apart)).member;
   const [id, video] = [randomUUID(), randomBytes(200 * MIB)];
   await installer.open(id, video.length, { kind: 'video', mimeType: 'video/mp4' });
 
-  const before = await apart.memory();
-  expect((await installer.sendRange(id, video)).status).toBe(204);
-  expect(await installer.holds(id, video)).toBe(true);
-  const growth = (await apart.memory()).peak - before.now;
-  await annotate(`${Math.round(growth / 1e6)} MB`);
+  const growth = await apart.memoryAddedBy(async () => {
+    for (let start = 0; start < video.length; start += megabytes * MIB) {
+      await installer.sendRange(id, video, start, Math.min(start + megabytes * MIB, video.length));
+    }
+    expect(await installer.holds(id, video)).toBe(true);
+  });
+  expect(growth).toBeGreaterThan(0);
   expect(growth).toBeLessThan(64e6);
 });

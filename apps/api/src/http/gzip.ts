@@ -5,7 +5,8 @@ import { constants, crc32, deflateRaw } from 'node:zlib';
 export const GZIP_LEVEL = 3;
 
 const HEADER = Buffer.from('1f8b08000000000000ff', 'hex');
-const SLICE_BYTES = 272 * 1024;
+/** A full page takes three of the four threads that Node has, which leaves one for uploads. */
+const SLICE_BYTES = 352 * 1024;
 const WINDOW_BYTES = 32 * 1024;
 
 /**

@@ -35,6 +35,9 @@ export function answerWithProblem(error: Error, request: FastifyRequest, reply: 
   const { code, message: detail, headers } = refusalFor(error, request);
   const [status] = PROBLEMS[code];
   if (status === 401) void reply.header('www-authenticate', 'Bearer');
+  // Fastify would hang up, and a client that is still sending would see a broken pipe in place of this answer.
+  // The rest of a compressed body is not worth unzipping for that.
+  if (status === 413 && !request.headers['content-encoding']) void reply.removeHeader('connection');
   void reply
     .status(status)
     .headers(headers)

@@ -2,6 +2,18 @@ import type { Readable } from 'node:stream';
 import { wrongLength } from './content-range';
 
 const BLOCK_BYTES = 4 * 1024 * 1024;
+const IDLE_BUFFERS = 4;
+
+/** The collector is slow to free large buffers, so they are used again. */
+const idle: Buffer[] = [];
+
+function takeBuffer(wanted: number): Buffer {
+  return wanted < BLOCK_BYTES ? Buffer.allocUnsafe(wanted) : (idle.pop() ?? Buffer.allocUnsafe(BLOCK_BYTES));
+}
+
+function giveBack(buffer: Buffer): void {
+  if (buffer.length === BLOCK_BYTES && idle.length < IDLE_BUFFERS) idle.push(buffer);
+}
 
 /** Ends with what had arrived if the connection is cut, and leaves it open for an answer when the reader stops early. */
 async function* piecesOf(body: Readable): AsyncGenerator<Buffer> {
@@ -15,13 +27,8 @@ async function* piecesOf(body: Readable): AsyncGenerator<Buffer> {
   }
 }
 
-/**
- * Regroups a body of `length` bytes into blocks, each worth one sync to disk. Two buffers take turns,
- * so one block can be stored while the next fills. What arrived before a cut is a block too.
- */
-export async function* blocksOf(body: Readable, length: number): AsyncGenerator<Buffer> {
-  let filling = Buffer.allocUnsafe(Math.min(length, BLOCK_BYTES));
-  let spare = Buffer.allocUnsafe(Math.min(length - filling.length, BLOCK_BYTES));
+/** Regroups a body of `length` bytes into two buffers by turns. What arrived before a cut is a block too. */
+async function* blocksOf(body: Readable, length: number, [filling, spare]: [Buffer, Buffer]): AsyncGenerator<Buffer> {
   let filled = 0;
   let received = 0;
 
@@ -42,4 +49,24 @@ export async function* blocksOf(body: Readable, length: number): AsyncGenerator<
   const wasCut = !body.readableEnded;
   if (filled > 0 && (received === length || wasCut)) yield filling.subarray(0, filled);
   if (received < length) throw wrongLength();
+}
+
+/** Hands a body to `store` in order, in blocks that are each worth a sync to disk. One fills while another is stored. */
+export async function storeInBlocks(
+  body: Readable,
+  length: number,
+  store: (block: Buffer) => Promise<void>,
+): Promise<void> {
+  const buffers: [Buffer, Buffer] = [takeBuffer(length), takeBuffer(Math.max(0, length - BLOCK_BYTES))];
+  let storing = Promise.resolve();
+  try {
+    for await (const block of blocksOf(body, length, buffers)) {
+      await storing;
+      storing = store(block);
+      // A failure is met at the next await; until then it must not count as unhandled.
+      storing.catch(() => {});
+    }
+  } finally {
+    await storing.finally(() => buffers.forEach(giveBack));
+  }
 }

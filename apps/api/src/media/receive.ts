@@ -8,7 +8,7 @@ import { makeFolder, syncFolder } from '../disk';
 import { Refusal } from '../http/problems';
 import { Entries } from '../sync/entries';
 import { History } from '../sync/history';
-import { blocksOf } from './blocks';
+import { storeInBlocks } from './blocks';
 import type { ByteRange } from './content-range';
 import type { FileLock } from './file-lock';
 import { filePath, findFile, type StoredFile } from './files';
@@ -72,16 +72,8 @@ export async function receiveRange(
 ): Promise<void> {
   requireOffset(file, range.start);
   let offset = range.start;
-  let storing = Promise.resolve();
-  try {
-    for await (const block of blocksOf(body, range.length)) {
-      await storing;
-      storing = storeBlock(receiver, file, offset, block);
-      // A failure is met at the next await; until then it must not count as unhandled.
-      storing.catch(() => {});
-      offset += block.length;
-    }
-  } finally {
-    await storing;
-  }
+  await storeInBlocks(body, range.length, async (block) => {
+    await storeBlock(receiver, file, offset, block);
+    offset += block.length;
+  });
 }

@@ -1,5 +1,11 @@
-// Loaded ahead of a server under test, to report its memory on request.
-process.on('message', () => {
-  process.send({ now: process.memoryUsage.rss(), peak: process.resourceUsage().maxRSS * 1024 });
+// Loaded ahead of a server under test. Reports how far its memory has grown since it was first asked.
+// It samples, because the peak that Linux keeps starts at the size of the parent process.
+let start;
+let peak = 0;
+
+process.once('message', () => {
+  start = process.memoryUsage.rss();
+  setInterval(() => (peak = Math.max(peak, process.memoryUsage.rss())), 2).unref();
 });
+process.on('message', () => process.send(peak - start));
 process.channel.unref();

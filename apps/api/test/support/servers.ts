@@ -99,9 +99,10 @@ export async function serveApart(environment) {
   const { child, ended, stop } = await spawnCommand(['serve'], environment);
   const failed = ended.then(({ stderr }) => Promise.reject(new Error(stderr)));
   const [line] = await Promise.race([once(child.stdout, 'data'), failed]);
-  async function memory() {
+  async function askProbe() {
     child.send('memory');
     return (await once(child, 'message'))[0];
   }
-  return { url: /http\S+/.exec(line)[0], stop, memory };
+  const memoryAddedBy = (work) => askProbe().then(work).then(askProbe);
+  return { url: /http\S+/.exec(line)[0], stop, memoryAddedBy };
 }
