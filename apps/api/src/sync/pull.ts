@@ -1,8 +1,8 @@
-import type { PullPage } from '@fleetlog/shared';
+import type { PullPage, PullQuery } from '@fleetlog/shared';
 import type { Membership } from '../accounts/sessions';
 import { teamKey } from '../database/keys';
 import type { Database } from '../database/tables';
-import { writeCursor, type Commit, type Cursor } from './cursor';
+import { readCursor, readMark, writeCursor, type Cursor } from './cursor';
 import { LANES } from './entries';
 import { requireInHistory } from './history';
 
@@ -15,7 +15,7 @@ interface Room {
 const PAGE: Room = { rows: 1000, bytes: 1024 * 1024 };
 
 /** A page whose changes are still the JSON that they are stored as. */
-export type StoredPage = Omit<PullPage, 'changes'> & { changes: string[] };
+type StoredPage = Omit<PullPage, 'changes'> & { changes: string[] };
 
 interface Stretch {
   changes: string[];
@@ -87,22 +87,23 @@ async function readPage(snapshot: Database, teamId: string, since: Cursor | unde
   return { changes, cursor, hasMore, firstSync: progress && { unitsComplete, ...progress } };
 }
 
-/** At most this many rows are still to be pulled. */
-export function rowsBehind({ head }: Membership, since: Cursor | undefined): number {
-  return head.position - (since ? Math.min(since.units, since.records) : 0);
+/** Rows are copied into the answer as they are stored, and never parsed. */
+export function pageJson({ changes, ...rest }: StoredPage): Buffer {
+  const parts = [`${JSON.stringify(rest).slice(0, -1)},"changes":[`];
+  for (const change of changes) parts.push(parts.length > 1 ? ',' : '', change);
+  parts.push(']}');
+  const json = Buffer.allocUnsafe(parts.reduce((bytes, part) => bytes + Buffer.byteLength(part), 0));
+  let filled = 0;
+  for (const part of parts) filled += json.write(part, filled);
+  return json;
 }
 
-export async function pull(
-  database: Database,
-  membership: Membership,
-  since?: Cursor,
-  seen?: Commit,
-): Promise<StoredPage> {
-  const { teamId, head } = membership;
+export async function pull(database: Database, { teamId, head }: Membership, query: PullQuery): Promise<StoredPage> {
+  const since = query.since ? readCursor(query.since) : undefined;
   if (since) await requireInHistory(database, teamId, head, since.head);
-  if (seen) await requireInHistory(database, teamId, head, seen);
+  if (query.seen) await requireInHistory(database, teamId, head, readMark(query.seen));
 
-  if (since && rowsBehind(membership, since) === 0) {
+  if (since?.units === head.position && since.records === head.position) {
     return { changes: [], cursor: writeCursor(since), hasMore: false };
   }
   return database
