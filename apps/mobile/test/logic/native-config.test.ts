@@ -19,6 +19,13 @@ test("Android's 6 MB storage cap is raised", () => {
 test('iOS has a reason for each permission that the app asks for', () => {
   const permissions = Object.keys(ios.infoPlist).flatMap((key) => /^NS(.+)UsageDescription$/.exec(key)?.[1] ?? []);
   expect(permissions).toEqual(
-    expect.arrayContaining(['Camera', 'LocalNetwork', 'LocationWhenInUse', 'Microphone', 'PhotoLibrary']),
+    expect.arrayContaining([
+      'Camera',
+      'LocalNetwork',
+      'LocationWhenInUse',
+      'Microphone',
+      'PhotoLibrary',
+      'PhotoLibraryAdd',
+    ]),
   );
 });
