@@ -2,6 +2,7 @@ import type { Installation, ShareLink } from '@fleetlog/shared';
 import { failedWith } from '@fleetlog/sync';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { linkHandover } from '@/services/link.service';
 import { makePdf, print } from '@/services/print.service';
 import { printoutOf } from '@/services/record-printout.service';
@@ -49,7 +50,8 @@ export function useRecordSharing(record: Installation): RecordSharing {
       return (await isAvailableAsync()) ? composeAsync({ subject, attachments: [pdf.uri] }) : shareFile(pdf);
     },
 
-    writeMessage: () => composeAsync({ subject: outcome.unattachedSubject }),
+    // In a browser `composeAsync` turns the subject's spaces into plus signs.
+    writeMessage: () => Linking.openURL(`mailto:?subject=${encodeURIComponent(outcome.unattachedSubject ?? '')}`),
 
     async makeLink() {
       const { engine, api } = workspace;

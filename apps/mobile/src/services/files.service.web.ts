@@ -36,8 +36,11 @@ export const openMediaFiles: OpenMediaFiles = ({ teamId, id: userId }) => {
     },
     download: async (id, source) => set(id, await fetchFile(source), store),
     remove: (id) => del(id, store),
-    // As a plain Blob: a browser may store a picked File as a mere pointer to the user's own copy.
-    keep: (id, { file, mimeType }) => set(id, new Blob([file], { type: mimeType }), store),
+    async keep(id, { file, mimeType }) {
+      // A browser may store a picked file as a mere pointer to the user's own copy.
+      const bytes = file instanceof File ? await new Response(file.stream()).blob() : file;
+      await set(id, new Blob([bytes], { type: mimeType }), store);
+    },
     addressOf: (id) => find(id).then((file) => file && addressFor(file)),
     inline: (id) => find(id).then((file) => file && asDataAddress(file)),
     // A browser's player cannot send the session's header, so a video too is fetched whole.
