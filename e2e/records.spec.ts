@@ -24,7 +24,7 @@ test('3. Offline record', async ({ admin, openDevice }) => {
   await phone.tap('Use GPS');
   await expect(phone.text('-23.35912, 119.73561 (±6 m)')).toBeVisible();
   await phone.tap('Add step', 'Take photo');
-  await expect(phone.heading('Step 1')).toBeVisible();
+  await expect(phone.heading('Step 1: 0 items')).toBeVisible();
   await phone.tap('Take photo', 'Take photo', 'Done', 'Submit');
 
   await phone.row(`${TITLE}, Waiting for uploads`).click();

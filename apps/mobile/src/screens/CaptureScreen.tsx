@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AttachmentNews } from '@/components/media/AttachmentNews';
 import type { CaptureState } from '@/components/media/capture-camera.types';
 import { CaptureCamera } from '@/components/media/CaptureCamera';
 import { CaptureTrouble } from '@/components/media/CaptureTrouble';
@@ -13,6 +14,7 @@ import { useOpenDraft } from '@/store/draft.store';
 import { color, corner } from '@/theme';
 import { isFullOfMedia, MEDIA_LIMIT } from '@/utils/draft-content';
 import type { RecordDraft } from '@/utils/record-draft';
+import { counted } from '@/utils/wording';
 
 export function CaptureScreen(props: ScreenProps<'Capture'>): ReactElement | undefined {
   const draft = useOpenDraft((state) => state.draft);
@@ -22,8 +24,8 @@ export function CaptureScreen(props: ScreenProps<'Capture'>): ReactElement | und
 function Capture({ navigation, route, draft }: ScreenProps<'Capture'> & { draft: RecordDraft }): ReactElement {
   const { stepId, kind } = route.params;
   const [camera, setCamera] = useState<CaptureState>({ kind: 'starting' });
-  const stepIndex = useStore(draft.store, ({ typed }) => typed.steps.findIndex(({ id }) => id === stepId));
-  const isFull = useStore(draft.store, ({ typed }) => isFullOfMedia(typed));
+  const { typed, preparing, failure } = useStore(draft.store);
+  const stepIndex = typed.steps.findIndex(({ id }) => id === stepId);
   const height = useWindowDimensions().height * 0.55;
   const isWorking = camera.kind === 'starting' || camera.kind === 'live';
   const live = camera.kind === 'live' ? camera : undefined;
@@ -35,9 +37,15 @@ function Capture({ navigation, route, draft }: ScreenProps<'Capture'> & { draft:
   );
   return (
     <Screen
-      title={`Step ${stepIndex + 1}`}
+      title={`Step ${stepIndex + 1}: ${counted(typed.steps[stepIndex]?.media.length ?? 0, 'item')}`}
       actions={<Button label="Done" icon="checkmark" onPress={() => navigation.goBack()} />}
-      footer={isFull ? <Notice tone="info" message={MEDIA_LIMIT} /> : source}
+      footer={
+        <>
+          <Notice tone="danger" message={failure} />
+          <AttachmentNews draft={draft} stepId={stepId} />
+          {isFullOfMedia(typed, preparing.length) ? <Notice tone="info" message={MEDIA_LIMIT} /> : source}
+        </>
+      }
     >
       <View style={[styles.window, isWorking ? { height } : styles.hidden]}>
         <CaptureCamera kind={kind} onState={setCamera} />

@@ -38,8 +38,8 @@ export function isBlankStep({ caption, media }: Step): boolean {
   return tidy(caption) === '' && media.length === 0;
 }
 
-export function isFullOfMedia(record: { steps: Step[] }): boolean {
-  return mediaOf(record).length >= LIMITS.mediaPerRecord;
+export function isFullOfMedia(record: { steps: Step[] }, incoming = 0): boolean {
+  return mediaOf(record).length + incoming >= LIMITS.mediaPerRecord;
 }
 
 /** A stored record as the editor shows it: a draft's missing label is missing again, for "Submit" to ask for. */
@@ -90,7 +90,7 @@ export function faultsOf(typed: RecordContent, mustBeComplete: boolean, now: str
   const tidied = { ...typed, title: tidy(typed.title), siteName: tidy(typed.siteName ?? '') };
   const obstacles = mustBeComplete ? submitObstacles(tidied, now) : [];
   return Object.fromEntries([
-    ...obstacles.map(({ field, message }) => [field, message] as const),
     ...issues.map(({ path, message }) => [path.join('.'), message] as const),
+    ...obstacles.map(({ field, message }) => [field, message] as const),
   ]);
 }

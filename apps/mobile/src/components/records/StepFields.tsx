@@ -2,9 +2,10 @@ import { LIMITS, type MediaKind, type Step } from '@fleetlog/shared';
 import { randomUUID } from 'expo-crypto';
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { AttachmentNews } from '@/components/media/AttachmentNews';
 import { GalleryButton } from '@/components/media/GalleryButton';
 import { StepAttachments } from '@/components/media/StepAttachments';
-import { AppText, Button, Fill, IconButton, Notice, Panel, Row, Section } from '@/components/ui';
+import { AppText, Button, FieldError, Fill, IconButton, Notice, Panel, Row, Section } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
 import { isBlankStep, isFullOfMedia, MEDIA_LIMIT } from '@/utils/draft-content';
 import type { RecordDraft } from '@/utils/record-draft';
@@ -14,9 +15,12 @@ import { askToRemove } from './removal-question';
 
 export function StepFields({ draft }: { draft: RecordDraft }): ReactElement {
   const steps = useStore(draft.store, ({ typed }) => typed.steps);
+  // As the only fault it is shown above the buttons, where it cannot be missed.
+  const error = useStore(draft.store, ({ faults }) => (Object.keys(faults).length > 1 ? faults.steps : undefined));
   const isFull = isFullOfMedia({ steps });
   return (
     <Section title="Steps">
+      <FieldError message={error} />
       {steps.map((step, index) => (
         <StepPanel key={step.id} draft={draft} step={step} index={index} isFull={isFull} />
       ))}
@@ -62,10 +66,12 @@ const StepPanel = memo(function StepPanel({ draft, step, index, isFull }: StepPr
         draft={draft}
         path={`steps.${index}.caption`}
         label="Caption"
+        multiline
         value={step.caption}
         onChangeText={(caption) => draft.changeRow('steps', step.id, { caption })}
       />
       <StepAttachments draft={draft} stepId={step.id} isEditable />
+      <AttachmentNews draft={draft} stepId={step.id} />
       {isFull ? (
         <AppText kind="small" ink="inkSoft">
           {MEDIA_LIMIT}
