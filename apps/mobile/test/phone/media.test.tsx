@@ -6,15 +6,15 @@ import { camera } from './support/camera';
 import { press, setAppState } from './support/phone';
 import { recordOnServer, startRecord } from './support/records';
 
+const { now } = performance;
 const isIos = Platform.OS === 'ios';
 const FOOTAGE = Uint8Array.from({ length: 2_500_000 }, (_, index) => index % 251);
 
 /** Gives the native view a recorder. `film(seconds)` lets that much time pass. */
 function loadRecorder() {
   const recorder = { calls: [], finish: undefined };
-  const { now } = performance;
   let skipped = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => now.call(performance) + skipped);
+  performance.now = () => now.call(performance) + skipped;
   camera.methods = {
     record(options) {
       recorder.calls.push(options);
@@ -35,7 +35,7 @@ function loadRecorder() {
   return { calls: recorder.calls, film };
 }
 
-afterEach(() => performance.now.mockRestore?.());
+afterEach(() => void (performance.now = now));
 
 async function submitted(admin) {
   await press('Submit');
@@ -106,6 +106,14 @@ test('with the microphone refused a video is silent, and the gallery is offered'
   await press('Start recording');
   await press('Stop recording');
   await screen.findByRole('img', { name: 'Video 1.1' });
+});
+
+test('a recording that yields no frame is kept all the same', async () => {
+  loadRecorder();
+  media.hasFrames = false;
+  const admin = await startRecord();
+  for (const name of ['Record video', 'Start recording', 'Done']) await press(name);
+  expect(await submitted(admin)).toMatchObject([{ kind: 'video', sizeBytes: FOOTAGE.length }]);
 });
 
 test('with the camera refused, the gallery is offered instead', async () => {
