@@ -26,10 +26,22 @@ function megabytes(bytes: number): string {
 }
 
 async function preparePhoto(shot: Shot): Promise<Prepared> {
-  const { file, width, height } = await imaging.toJpeg(shot.file, PHOTO).catch(unreadable);
-  imaging.discard(shot.file);
-  const small = await imaging.toJpeg(file, SMALL_PICTURE);
-  return { full: { file, mimeType: JPEG }, small: small.file, width, height, durationS: null };
+  const picture = await imaging.decode(shot.file).catch(unreadable);
+  try {
+    const { file, width, height } = await picture.shrink(PHOTO);
+    const small = await picture.shrink(SMALL_PICTURE);
+    imaging.discard(shot.file);
+    return { full: { file, mimeType: JPEG }, small: small.file, width, height, durationS: null };
+  } finally {
+    picture.release();
+  }
+}
+
+async function shrinkFrame(frame: Blob): Promise<Blob> {
+  const picture = await imaging.decode(frame);
+  const { file } = await picture.shrink(SMALL_PICTURE).finally(() => picture.release());
+  imaging.discard(frame);
+  return file;
 }
 
 async function prepareVideo(shot: Shot): Promise<Prepared> {
@@ -50,9 +62,7 @@ async function prepareVideo(shot: Shot): Promise<Prepared> {
   if (!inspected) return { full: shot, small: undefined, width: 0, height: 0, durationS };
 
   const { file: frame, width, height } = inspected.frame;
-  const small = await imaging.toJpeg(frame, SMALL_PICTURE).catch(() => undefined);
-  imaging.discard(frame);
-  return { full: shot, small: small?.file, width, height, durationS };
+  return { full: shot, small: await shrinkFrame(frame).catch(() => undefined), width, height, durationS };
 }
 
 /** Brings a shot within the limits and into permanent storage, ready for a record to name. An error says why not. */
@@ -69,8 +79,10 @@ export async function keepShot({ files, engine }: Workspace, shot: Shot): Promis
   const capturedAt = new Date().toISOString();
   if (!shot.file.size) throw new Error('The file is empty or missing.');
   const { full, small, ...measures } = await (kind === 'photo' ? preparePhoto(shot) : prepareVideo(shot));
-  const original = await keep(full, kind, false);
-  const thumbnail = small && (await keep({ file: small, mimeType: JPEG }, 'photo', true));
+  const [original, thumbnail] = await Promise.all([
+    keep(full, kind, false),
+    small && keep({ file: small, mimeType: JPEG }, 'photo', true),
+  ]);
   await engine.addCaptures(thumbnail ? [thumbnail, original] : [original]);
   return { id: original.id, kind, ...measures, sizeBytes: original.sizeBytes, capturedAt, thumbnailId: thumbnail?.id };
 }

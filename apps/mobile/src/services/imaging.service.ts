@@ -4,23 +4,28 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 import type { Imaging } from './media.types';
 
 export const imaging: Imaging = {
-  async toJpeg(picture, { edge, quality }) {
+  async decode(picture) {
     const context = ImageManipulator.manipulate((picture as File).uri);
-    // Each holds up to 200 MB of pixels: too much to leave to the garbage collector.
-    const held: { release(): void }[] = [context];
-    try {
-      // Only the decoded picture tells which edge is the long one: a gallery's figures can be missing or sideways.
-      let image = await context.renderAsync();
-      held.push(image);
-      if (Math.max(image.width, image.height) > edge) {
-        image = await context.resize(image.width >= image.height ? { width: edge } : { height: edge }).renderAsync();
-        held.push(image);
-      }
-      const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      return { file: new File(uri), width, height };
-    } finally {
-      for (const native of held) native.release();
-    }
+    // Only the decoded picture tells which edge is the long one: a gallery's figures can be missing or sideways.
+    let image = await context.renderAsync().catch((error: unknown) => {
+      context.release();
+      throw error;
+    });
+    return {
+      async shrink({ edge, quality }) {
+        if (Math.max(image.width, image.height) > edge) {
+          const larger = image;
+          image = await context.resize(image.width >= image.height ? { width: edge } : { height: edge }).renderAsync();
+          larger.release();
+        }
+        const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+        return { file: new File(uri), width, height };
+      },
+      release() {
+        image.release();
+        context.release();
+      },
+    };
   },
 
   async inspectVideo(video) {

@@ -1,4 +1,4 @@
-import { snapshotOf } from './snapshot.web';
+import { drawn, jpegOf, snapshotOf } from './canvas.web';
 import type { Imaging } from './media.types';
 
 function once(video: HTMLVideoElement, event: 'loadeddata' | 'seeked'): Promise<unknown> {
@@ -10,9 +10,13 @@ function once(video: HTMLVideoElement, event: 'loadeddata' | 'seeked'): Promise<
 
 // In a browser expo-image-manipulator resizes pixel by pixel in script, and expo-video-thumbnails throws.
 export const imaging: Imaging = {
-  async toJpeg(picture, size) {
+  async decode(picture) {
     const bitmap = await createImageBitmap(picture);
-    return snapshotOf(bitmap, bitmap.width, bitmap.height, size).finally(() => bitmap.close());
+    let latest: ImageBitmap | OffscreenCanvas = bitmap;
+    return {
+      shrink: ({ edge, quality }) => jpegOf((latest = drawn(latest, latest.width, latest.height, edge)), quality),
+      release: () => bitmap.close(),
+    };
   },
 
   async inspectVideo(file) {
@@ -24,7 +28,7 @@ export const imaging: Imaging = {
       // No frame is sure to be drawn before a seek.
       video.currentTime = 0.001;
       await once(video, 'seeked');
-      const frame = await snapshotOf(video, video.videoWidth, video.videoHeight);
+      const frame = await snapshotOf(video);
       // A browser's own recordings state no duration until their end has been read.
       if (video.duration === Infinity) {
         video.currentTime = Number.MAX_SAFE_INTEGER;

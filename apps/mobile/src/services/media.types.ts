@@ -21,9 +21,16 @@ export interface JpegSize {
   quality: number;
 }
 
+/** Upright, and without the metadata of its file. */
+interface DecodedPicture {
+  /** Each call starts from the result of the last, so ask for the largest size first. */
+  shrink(size: JpegSize): Promise<Jpeg>;
+  /** It holds up to 200 MB of pixels: too much to leave to the garbage collector. */
+  release(): void;
+}
+
 export interface Imaging {
-  /** Upright, and without the metadata of the original. */
-  toJpeg(picture: Blob, size: JpegSize): Promise<Jpeg>;
+  decode(picture: Blob): Promise<DecodedPicture>;
   /** A phone's camera and gallery tell a video's duration themselves. */
   inspectVideo(video: Blob): Promise<{ frame: Jpeg; durationS?: number }>;
   /** Frees the room of a working copy. */

@@ -79,7 +79,7 @@ export class RecordDraft {
   }
 
   /**
-   * One at a time and in order, each stored before the next begins. One that is refused does not stop the rest.
+   * One at a time, since each fills much of a phone's memory. One that is refused does not stop the rest.
    * The shots count from before they arrive, since a gallery may take a minute to hand over a video.
    */
   async attach(stepId: string, arriving: Promise<Shot[]>): Promise<void> {
@@ -160,7 +160,7 @@ export class RecordDraft {
       const others = this.mediaIn(stepId);
       if (others) this.changeRow('steps', stepId, { media: [...others, media] });
       else this.addRow('steps', { id: stepId, caption: '', media: [media] });
-      await this.flush();
+      void this.flush();
     } catch (error) {
       this.store.setState({ refused: [...this.state.refused, { stepId, name: shot.name, reason: messageOf(error) }] });
     }

@@ -12,7 +12,6 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: async () => ({ status: 'granted' }),
   getCurrentPositionAsync: jest.fn(),
 }));
-jest.mock('@react-native-community/datetimepicker', () => () => null);
 // The pause after a keystroke never ends here, so only an explicit flush can store it.
 jest.mock('lodash.debounce', () => () => Object.assign(() => undefined, { cancel() {} }));
 

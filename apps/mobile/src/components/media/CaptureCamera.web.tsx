@@ -1,7 +1,7 @@
 import { LIMITS } from '@fleetlog/shared';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { openCamera, stateAfter } from '@/services/camera-stream.web';
-import { snapshotOf } from '@/services/snapshot.web';
+import { snapshotOf } from '@/services/canvas.web';
 import {
   VIDEO_BITS_PER_SECOND,
   type CaptureCameraProps,
@@ -24,7 +24,7 @@ function shutterOf(screen: HTMLVideoElement, tracks: MediaStreamTrack[]): Shutte
   let running: MediaRecorder | undefined;
   return {
     async photograph() {
-      const { file } = await snapshotOf(screen, screen.videoWidth, screen.videoHeight);
+      const { file } = await snapshotOf(screen);
       return { file, mimeType: file.type };
     },
     async record() {

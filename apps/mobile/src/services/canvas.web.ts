@@ -1,14 +1,12 @@
 import { color } from '@/theme';
-import type { Jpeg, JpegSize } from './media.types';
+import type { Jpeg } from './media.types';
 
-const AS_IT_IS: JpegSize = { edge: Infinity, quality: 0.95 };
-
-export async function snapshotOf(
+export function drawn(
   source: CanvasImageSource,
   sourceWidth: number,
   sourceHeight: number,
-  { edge, quality } = AS_IT_IS,
-): Promise<Jpeg> {
+  edge = Infinity,
+): OffscreenCanvas {
   const scale = Math.min(1, edge / Math.max(sourceWidth, sourceHeight));
   const width = Math.max(1, Math.round(sourceWidth * scale));
   const height = Math.max(1, Math.round(sourceHeight * scale));
@@ -19,5 +17,15 @@ export async function snapshotOf(
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'medium';
   context.drawImage(source, 0, 0, width, height);
+  return canvas;
+}
+
+export async function jpegOf(canvas: OffscreenCanvas, quality: number): Promise<Jpeg> {
+  const { width, height } = canvas;
   return { file: await canvas.convertToBlob({ type: 'image/jpeg', quality }), width, height };
+}
+
+/** Nearly lossless, since it is compressed again when it is stored. */
+export function snapshotOf(video: HTMLVideoElement): Promise<Jpeg> {
+  return jpegOf(drawn(video, video.videoWidth, video.videoHeight), 0.95);
 }
