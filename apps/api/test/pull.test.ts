@@ -43,6 +43,8 @@ test('a first pull brings all units before any record, and reports its progress'
   ]);
   const { headers } = await admin.get('/sync');
   expect(headers).toMatchObject({ 'next-cursor': pages[0].cursor, 'content-encoding': 'gzip' });
+  const plain = await admin.get('/sync', { 'accept-encoding': 'identity' });
+  expect([plain.headers['content-encoding'], plain.body]).toEqual([undefined, pages[0]]);
 });
 
 test('a first pull misses nothing that changes meanwhile, and has every unit when it says so', async () => {

@@ -98,12 +98,20 @@ export function pageJson({ changes, ...rest }: StoredPage): Buffer {
   return json;
 }
 
-export async function pull(database: Database, { teamId, head }: Membership, query: PullQuery): Promise<StoredPage> {
+/** At most this many rows are still to be pulled. */
+export function rowsBehind({ head }: Membership, { since }: PullQuery): number {
+  if (!since) return head.position;
+  const { units, records } = readCursor(since);
+  return head.position - Math.min(units, records);
+}
+
+export async function pull(database: Database, membership: Membership, query: PullQuery): Promise<StoredPage> {
+  const { teamId, head } = membership;
   const since = query.since ? readCursor(query.since) : undefined;
   if (since) await requireInHistory(database, teamId, head, since.head);
   if (query.seen) await requireInHistory(database, teamId, head, readMark(query.seen));
 
-  if (since?.units === head.position && since.records === head.position) {
+  if (since && rowsBehind(membership, query) === 0) {
     return { changes: [], cursor: writeCursor(since), hasMore: false };
   }
   return database

@@ -1,15 +1,20 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import compress from '@fastify/compress';
 import { pullPageSchema, pullQuerySchema, pushAnswerSchema, pushRequestSchema } from '@fleetlog/shared';
+import AsyncLock from 'async-lock';
 import type { FastifyReply } from 'fastify';
 import type { Database } from '../database/tables';
 import { membershipOf } from '../http/access';
 import type { Api } from '../http/api';
-import { pageJson, pull } from './pull';
+import { pageJson, pull, rowsBehind } from './pull';
 import { push } from './push';
 
 const PUSH_BYTES = 16 * 1024 * 1024;
+const LONG_PULL_ROWS = 1000;
 /** Compressing is most of what a page costs. Level 6 would make it 7% smaller, and take 70% longer. */
-const GZIP = { level: 3, chunkSize: 32 * 1024 };
+const GZIP = { level: 3 };
 
 const PULL = { summary: "Pull the team's changes", querystring: pullQuerySchema, response: { 200: pullPageSchema } };
 const PUSH = {
@@ -22,11 +27,25 @@ const PUSH = {
 export async function addSyncRoutes(scope: Api, database: Database): Promise<void> {
   await scope.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'], zlibOptions: GZIP });
 
+  const longPulls = new AsyncLock({ maxPending: Infinity });
+
   scope.get('/sync', { schema: PULL }, async (request, reply: FastifyReply) => {
-    const page = await pull(database, membershipOf(request), request.query);
-    // With the cursor in a header, a client can ask for the next page before it has read this one.
-    if (page.hasMore) void reply.header('next-cursor', page.cursor);
-    return reply.type('application/json; charset=utf-8').send(pageJson(page));
+    const membership = membershipOf(request);
+    async function readPage(): Promise<Buffer> {
+      const page = await pull(database, membership, request.query);
+      // With the cursor in a header, a client can ask for the next page before it has read this one.
+      void reply.type('application/json; charset=utf-8').headers(page.hasMore ? { 'next-cursor': page.cursor } : {});
+      return pageJson(page);
+    }
+    if (rowsBehind(membership, request.query) <= LONG_PULL_ROWS) return readPage();
+
+    // Phones that are far behind take turns, for compressing too, so that a crowd of them holds up nobody else.
+    return longPulls.acquire(membership.teamId, async () => {
+      const json = await readPage();
+      if (!negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) return json;
+      void reply.header('content-encoding', 'gzip');
+      return promisify(gzip)(json, { ...GZIP, chunkSize: 512 * 1024 });
+    });
   });
 
   scope.post('/sync/push', { schema: PUSH, bodyLimit: PUSH_BYTES }, async (request, reply) => {
