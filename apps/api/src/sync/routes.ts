@@ -13,6 +13,7 @@ import { push } from './push';
 
 const PUSH_BYTES = 16 * 1024 * 1024;
 const LONG_PULL_ROWS = 1000;
+const LONG_PULLS_AT_ONCE = 2;
 /** Compressing is most of what a page costs. Level 6 would make it 7% smaller, and take 70% longer. */
 const GZIP = { level: 3 };
 
@@ -28,6 +29,7 @@ export async function addSyncRoutes(scope: Api, database: Database): Promise<voi
   await scope.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'], zlibOptions: GZIP });
 
   const longPulls = new AsyncLock({ maxPending: Infinity });
+  let turn = 0;
 
   scope.get('/sync', { schema: PULL }, async (request, reply: FastifyReply) => {
     const membership = membershipOf(request);
@@ -37,15 +39,17 @@ export async function addSyncRoutes(scope: Api, database: Database): Promise<voi
       void reply.type('application/json; charset=utf-8').headers(page.hasMore ? { 'next-cursor': page.cursor } : {});
       return pageJson(page);
     }
-    if (rowsBehind(membership, request.query) <= LONG_PULL_ROWS) return readPage();
+    if (rowsBehind(membership, request.query) <= LONG_PULL_ROWS) return reply.send(await readPage());
 
     // Phones that are far behind take turns, for compressing too, so that a crowd of them holds up nobody else.
-    return longPulls.acquire(membership.teamId, async () => {
+    const queue = `${membership.teamId} ${turn++ % LONG_PULLS_AT_ONCE}`;
+    const body = await longPulls.acquire(queue, async () => {
       const json = await readPage();
       if (!negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) return json;
       void reply.header('content-encoding', 'gzip');
       return promisify(gzip)(json, { ...GZIP, chunkSize: 512 * 1024 });
     });
+    return reply.send(body);
   });
 
   scope.post('/sync/push', { schema: PUSH, bodyLimit: PUSH_BYTES }, async (request, reply) => {
