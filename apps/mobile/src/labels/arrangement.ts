@@ -33,8 +33,9 @@ export interface Arrangement {
 function sideFor({ width, height }: Size, modules: number): number {
   if (height > width) return Math.min(width - 2 * PAPER_SHIFT, height * PLACARD_CODE_SHARE);
   const widest = width - PAPER_SHIFT - NARROWEST_COLUMN - TEXT_MARGIN;
+  const highest = height - PAPER_SHIFT - (width / height < LONG_LABEL ? height * HEADLINE_SHARE : PAPER_SHIFT);
   // A dense code takes room from the text before it is refused.
-  return Math.min(height - 2 * PAPER_SHIFT, widest, Math.max(width * CODE_SHARE, modules * SMALLEST_MODULE));
+  return Math.min(highest, widest, Math.max(width * CODE_SHARE, modules * SMALLEST_MODULE));
 }
 
 /** In whole hundredths of a millimetre. */
@@ -62,7 +63,7 @@ export function arrange(label: Size, symbolSize: number): Arrangement {
   }
 
   const hasHeadline = width / height < LONG_LABEL;
-  const y = hasHeadline ? Math.max(height - PAPER_SHIFT - side, height * HEADLINE_SHARE) : (height - side) / 2;
+  const y = hasHeadline ? height - PAPER_SHIFT - side : (height - side) / 2;
   const code = { ...square, x: PAPER_SHIFT, y };
   const margin = Math.max(TEXT_MARGIN, PAPER_SHIFT + quiet);
   // The right margin gives the text half of what the left one has beyond the least.

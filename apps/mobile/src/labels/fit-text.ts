@@ -2,11 +2,12 @@ import { clustersOf, isPlain, widthOf, type Face } from './glyphs';
 import type { Size } from './stock';
 
 /** Five points: the least that a 203 dpi printer keeps legible. */
-export const SMALLEST_TYPE = 1.8;
+const SMALLEST_TYPE = 1.8;
 
 const SHRINK = 0.95;
-/** Text stays on one line until it has shrunk to this share of its largest size. */
+/** Text that wraps has at most this share of its largest size, and must gain this much over a single line. */
 const WRAPS_FROM = 0.75;
+const WORTH_WRAPPING = 1.25;
 /** A word is split only when it would otherwise be smaller than this share. */
 const SPLITS_FROM = 0.36;
 /** For a device whose stand-in for Arial runs a little wider. */
@@ -54,6 +55,12 @@ function wrap(pieces: Piece[], ems: number): string[] {
   return lines.map((line) => line.trim());
 }
 
+/** The height in which `fitText` is sure to keep all of this text. A line may end two ems short. */
+export function leastHeightOf(text: string, face: Face, width: number): number {
+  const lines = Math.ceil(widthOf(text, face) / ((width * USABLE_WIDTH) / SMALLEST_TYPE - 2));
+  return SMALLEST_TYPE * (TALL_LINE.rise + (lines - 1) * TALL_LINE.leading + TALL_LINE.drop);
+}
+
 /** Sets the text as large as the room allows. What does not fit in the smallest type ends in an ellipsis. */
 export function fitText(text: string, face: Face, room: Size, largest: number): TextBlock {
   const { rise, drop, leading } = isPlain(text) ? PLAIN_LINE : TALL_LINE;
@@ -67,16 +74,18 @@ export function fitText(text: string, face: Face, room: Size, largest: number): 
   });
 
   const words = measured(text.match(WORD) ?? [], face);
-  for (let size = largest; size > SMALLEST_TYPE; size *= SHRINK) {
+  const oneLine = Math.min(largest, emsAt(1) / widthOf(text, face), room.height / (rise + drop));
+  const leastWrapped = oneLine < SMALLEST_TYPE ? SMALLEST_TYPE : oneLine * WORTH_WRAPPING;
+  for (let size = largest * WRAPS_FROM; size > leastWrapped; size *= SHRINK) {
     const ems = emsAt(size);
     const isTooLong = ({ widthAtEnd }: Piece): boolean => widthAtEnd > ems;
     // A code's value is not made of words, so it breaks wherever it must.
-    const share = face === 'mono' ? 0 : size / largest;
-    if (share > SPLITS_FROM && words.some(isTooLong)) continue;
+    if (face === 'bold' && size > SPLITS_FROM * largest && words.some(isTooLong)) continue;
     const pieces = words.flatMap((word) => (isTooLong(word) ? measured(clustersOf(word.text), face) : word));
     const lines = wrap(pieces, ems);
-    if (lines.length <= linesAt(size) && (lines.length === 1 || share <= WRAPS_FROM)) return block(size, lines);
+    if (lines.length <= linesAt(size)) return block(size, lines);
   }
+  if (oneLine >= SMALLEST_TYPE) return block(oneLine, text ? [text] : []);
 
   const packed = (part: string, ems: number): string[] => wrap(measured(clustersOf(part), face), ems);
   const lines = packed(text, emsAt(SMALLEST_TYPE));

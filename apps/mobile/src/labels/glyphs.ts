@@ -42,8 +42,8 @@ const FIXED_WIDTH = 0.605;
 
 const PLAIN = /^[ -~]*$/;
 
-/** A letter with its marks, a flag, or a joined emoji: what a line must not break inside. */
-const CLUSTER = /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d[^])*/gu;
+/** What a line must not break inside: a flag, a letter with its Thai vowel, conjunct or marks, a joined emoji. */
+const CLUSTER = /[\u{1f1e6}-\u{1f1ff}]{2}|[\u0e40-\u0e44]?[^](?:\u094d\p{L}|\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d[^])*/gu;
 
 export function clustersOf(text: string): string[] {
   return text.match(CLUSTER) ?? [];

@@ -28,9 +28,10 @@ export function drawLabel(content: LabelContent, { size, outline }: QrSymbol, la
 export function pictureOf(content: LabelContent, symbol: QrSymbol, label: Size): LabelPicture {
   const { code, module } = arrange(label, symbol.size);
   const pixel = module / Math.ceil((module * LEAST_IMAGE_WIDTH) / label.width);
-  const count = (length: number): number => PIXEL_STEP * Math.ceil(length / pixel / PIXEL_STEP);
+  const count = (length: number): number => PIXEL_STEP * Math.round(length / pixel / PIXEL_STEP);
   const pixels = { width: count(label.width), height: count(label.height) };
   // The view moves by less than a pixel, to put the code's corner on the grid.
   const view = { x: code.x % pixel, y: code.y % pixel, width: pixels.width * pixel, height: pixels.height * pixel };
-  return { svg: svgOf(view, [whiteOut(inset(label, -2)), drawLabel(content, symbol, label)]).toString(), pixels };
+  const drawing = [whiteOut(inset(label, -2)), drawLabel(content, symbol, label)];
+  return { svg: svgOf(view, drawing, pixels).toString(), pixels };
 }

@@ -1,7 +1,7 @@
 import { html, isGeneratedCode, type Markup, type MarkupPart } from '@fleetlog/shared';
 import { shownCode } from '@/utils/shown-code';
 import type { Arrangement } from './arrangement';
-import { fitText, type TextBlock } from './fit-text';
+import { fitText, leastHeightOf, type TextBlock } from './fit-text';
 import { clustersOf, hasKnownWidth, widthOf } from './glyphs';
 import type { Box } from './stock';
 import { placed, units, whiteOut } from './svg';
@@ -56,13 +56,6 @@ function valueText({ size, lines }: TextBlock, x: number, top: number, boldCount
   });
 }
 
-/** On one line, unless that takes much smaller type than two. */
-function fitValue(text: string, room: Box, scale: number): TextBlock {
-  const wrapped = fitText(text, 'mono', room, 2.6 * scale);
-  const single = fitText(text, 'mono', { ...room, height: 3.2 * scale }, 3.2 * scale);
-  return single.lines[0]?.text === text && single.size >= 0.85 * wrapped.size ? single : wrapped;
-}
-
 /** A frame with its caption set into the top edge, as on a maker's plate. It stands at the foot of its room. */
 function framed(caption: string, text: string, room: Box & { leastHeight?: number }, scale: number): Part {
   const [line, side, above, below] = [0.35 * scale, 2 * scale, 2.3 * scale, 0.7 * scale];
@@ -84,42 +77,43 @@ function framed(caption: string, text: string, room: Box & { leastHeight?: numbe
   return { top, drawing };
 }
 
-/** The fleet number, or a rule for a unit that has none, standing on `foot`. */
-function numberPart(
-  { name, fleetNumber }: LabelContent,
-  { column, headline }: Arrangement,
-  foot: number,
-  scale: number,
-): Part {
-  if (name !== undefined && !fleetNumber) {
-    const top = foot - 0.3 * scale;
-    return { top, drawing: html`<rect ${placed({ ...column, y: top, height: foot - top })}/>` };
-  }
-  const height = (foot - column.y) * (headline ? 1 : NUMBER_SHARE);
-  const room = { ...column, y: foot - height, height, leastHeight: headline ? height : 0.28 * column.height };
-  return framed('FLEET NO.', printable(fleetNumber ?? ''), room, scale);
+/** Stands in for the frame on the label of a unit with no fleet number. */
+function ruled({ x, y, width, height }: Box, scale: number): Part {
+  const top = y + height - 0.3 * scale;
+  return { top, drawing: html`<rect ${placed({ x, y: top, width, height: 0.3 * scale })}/>` };
 }
 
 function nameText(name: string | undefined, room: Box, isHeadline: boolean, scale: number): MarkupPart {
   if (name === undefined) return framed('UNIT', '', { ...room, height: room.height - scale }, scale).drawing;
-  const block = fitText(printable(name), 'bold', room, isHeadline ? 0.8 * room.height : 11 * scale);
+  const block = fitText(name, 'bold', room, isHeadline ? 0.8 * room.height : 11 * scale);
   return boldText(block, room.x, room.y + (isHeadline ? room.height - block.height : 0));
 }
 
 /** All but the code. The column fills from its foot: the value, the fleet number, then the name in what is left. */
-export function letteringOf(content: LabelContent, arrangement: Arrangement): MarkupPart {
-  const { column, headline } = arrangement;
+export function letteringOf(content: LabelContent, { column, headline }: Arrangement): MarkupPart {
+  const name = content.name && printable(content.name);
+  const fleetNumber = printable(content.fleetNumber ?? '');
   const scale = Math.sqrt((column.width * column.height) / BASE_AREA);
-  const value = fitValue(
-    printable(shownCode(content.value)),
-    { ...column, height: VALUE_SHARE * column.height },
-    scale,
-  );
+  // The other two are cut short before the name is.
+  const forName = headline ? 0 : leastHeightOf(name ?? '', 'bold', column.width) + 2 * scale;
+  const spare = column.height - forName;
+
+  const valueRoom = { ...column, height: Math.min(VALUE_SHARE * column.height, 0.45 * spare) };
+  const value = fitText(printable(shownCode(content.value)), 'mono', valueRoom, 3.5 * scale);
   const valueTop = column.y + column.height - value.height;
-  const number = numberPart(content, arrangement, valueTop - 1.4 * scale, scale);
-  const nameRoom = headline ?? { ...column, height: number.top - scale - column.y };
+
+  const above = valueTop - 1.4 * scale - column.y;
+  const height = headline ? above : Math.min(NUMBER_SHARE * above, above - forName);
+  const room = {
+    ...column,
+    y: column.y + above - height,
+    height,
+    leastHeight: headline ? height : 0.28 * column.height,
+  };
+  const number = name === undefined || fleetNumber ? framed('FLEET NO.', fleetNumber, room, scale) : ruled(room, scale);
+
   return [
-    nameText(content.name, nameRoom, Boolean(headline), scale),
+    nameText(name, headline ?? { ...column, height: number.top - scale - column.y }, Boolean(headline), scale),
     number.drawing,
     valueText(value, column.x, valueTop, BOLD_START[isGeneratedCode(content.value) ? 'generated' : 'other']),
   ];

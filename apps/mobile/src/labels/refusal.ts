@@ -1,7 +1,7 @@
 import { holds, roomierThan, SMALLEST_MODULE } from './arrangement';
 import type { LabelContent } from './lettering';
 import type { Stock } from './stock';
-import type { QrSymbol } from './symbol';
+import { isEncodable, type QrSymbol } from './symbol';
 
 export interface Refusal {
   message: string;
@@ -11,8 +11,7 @@ export interface Refusal {
 
 /** Why this label would not scan back to its value, if it would not. */
 export function refusalOf({ name, value }: LabelContent, { size }: QrSymbol, stock: Stock): Refusal | undefined {
-  // Half of a surrogate pair has no UTF-8 form, so the label would hold some other value.
-  if (/\p{Cs}/u.test(value)) {
+  if (!isEncodable(value)) {
     return { message: `The code of ${name} has a broken character, which no label can hold. Replace the code.` };
   }
   if (holds(stock, size)) return undefined;

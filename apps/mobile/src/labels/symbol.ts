@@ -12,6 +12,11 @@ export interface QrSymbol {
   outline: string;
 }
 
+/** Half of a surrogate pair has no UTF-8 form, so its symbol holds some other value. */
+export function isEncodable(value: string): boolean {
+  return !/\p{Cs}/u.test(value);
+}
+
 const FOR_MUD = { errorCorrectionLevel: 'H' } as const;
 
 /**
@@ -20,7 +25,7 @@ const FOR_MUD = { errorCorrectionLevel: 'H' } as const;
  * As one run of bytes, every generated value also has the same size.
  */
 function encode(value: string): QRCode {
-  if (!isGeneratedCode(value)) return create(value, FOR_MUD);
+  if (!isGeneratedCode(value) && isEncodable(value)) return create(value, FOR_MUD);
   return create([{ mode: 'byte', data: new TextEncoder().encode(value) }], { ...FOR_MUD, maskPattern: 2 });
 }
 

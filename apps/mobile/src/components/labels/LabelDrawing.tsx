@@ -1,26 +1,28 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { Platform } from 'react-native';
-import { parse, SvgAst, type SvgProps, type XmlAST } from 'react-native-svg';
-import type Svg from 'react-native-svg';
+import { parse, SvgAst, TSpan, type Svg, type SvgProps, type XmlAST } from 'react-native-svg';
 
-const CHARACTERS: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
+const CHARACTERS: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'" };
 
 /** From Arabic to Myanmar, and Khmer: letters whose shape depends on their neighbours. */
 const JOINING = /[\u0600-\u109f\u1780-\u17ff]/;
 
-/** Makes up for what react-native-svg does differently from a browser. */
-function adapt(node: XmlAST): XmlAST {
-  const { props, parent } = node;
-  node.children = node.children.map((child) => {
-    if (typeof child !== 'string') return adapt(child);
-    // Android draws letter by letter, unjoined, unless it is given a width to set the text in.
-    if (Platform.OS === 'android' && JOINING.test(child)) props.inlineSize = parent?.props.width;
-    return child.replace(/&(amp|lt|gt|quot|#39);/g, (entity, name: string) => CHARACTERS[name] ?? entity);
-  });
+/** The library's parser leaves entities as they are, and would nest the text in a span that lacks our props. */
+function Span({ children: [text], ...span }: { children: [string] }): ReactElement {
+  return <TSpan {...span}>{text.replace(/&[#\w]+;/g, (entity) => CHARACTERS[entity] ?? entity)}</TSpan>;
+}
+
+function adaptToAndroid({ props, parent, children: [text] }: XmlAST): void {
   // A phone tries only the first family of a list, and Android has only the last.
-  if (Platform.OS === 'android' && typeof props.fontFamily === 'string') {
-    props.fontFamily = props.fontFamily.split(', ').pop();
-  }
+  if (typeof props.fontFamily === 'string') props.fontFamily = props.fontFamily.split(', ').pop();
+  // It draws letter by letter, unjoined, unless it is given a width to set the text in.
+  if (typeof text === 'string' && JOINING.test(text)) props.inlineSize = parent?.props.width;
+}
+
+function adapt(node: XmlAST): XmlAST {
+  if (node.tag === 'tspan') node.Tag = Span as XmlAST['Tag'];
+  if (Platform.OS === 'android') adaptToAndroid(node);
+  for (const child of node.children) if (typeof child !== 'string') adapt(child);
   return node;
 }
 
@@ -29,6 +31,7 @@ interface Props extends Pick<SvgProps, 'width' | 'height'> {
   ref?: Ref<Svg>;
 }
 
+/** Draws a label's SVG as a browser would. */
 export function LabelDrawing({ svg, ...view }: Props): ReactElement {
   const ast = useMemo(() => parse(svg, adapt), [svg]);
   return <SvgAst ast={ast} override={view} />;
