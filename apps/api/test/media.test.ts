@@ -1,4 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { truncate } from 'node:fs/promises';
+import { join } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { crew, problem } from './support/caller';
@@ -107,6 +109,14 @@ test('an upload cut at any byte resumes from HEAD and ends the same', async () =
     expect(await admin.holds(id, file)).toBe(true);
   });
   await fc.assert(resumes, { seed: 4, numRuns: 15 });
+});
+
+test('an upload whose first bytes have gone from the disk fails, and never passes for whole', async () => {
+  const { id, file } = await opened(1000);
+  await member.sendRange(id, file, 0, 400);
+  await truncate(join(server.settings.mediaDir, member.user.teamId, id), 100);
+  expect(await member.sendRange(id, file, 400)).toMatchObject(problem(500, 'server-error'));
+  expect((await admin.get(`/media/${id}`)).status).toBe(404);
 });
 
 test('the bytes that arrived before a cut are kept', async () => {

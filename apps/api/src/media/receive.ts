@@ -27,6 +27,8 @@ async function writeDurably(path: string, offset: number, block: Buffer): Promis
   if (isNew) await makeFolder(dirname(path));
   const handle = await open(path, constants.O_WRONLY | (isNew ? constants.O_CREAT | constants.O_TRUNC : 0));
   try {
+    // Writing past the end would leave a hole of zeros in a file that looks whole.
+    if (!isNew && (await handle.stat()).size < offset) throw new Error(`${path} is shorter than the database says.`);
     for (let written = 0; written < block.length;) {
       written += (await handle.write(block, written, block.length - written, offset + written)).bytesWritten;
     }
