@@ -18,7 +18,7 @@ import { acceptJson } from './json-body';
 import { answerWithProblem, Refusal } from './problems';
 import { serveWebApp } from './web-app';
 
-export interface AppOptions extends Omit<Settings, 'host' | 'port' | 'dataDir'> {
+interface AppOptions extends Omit<Settings, 'host' | 'port' | 'dataDir'> {
   database: Database;
   passwords?: Passwords;
 }
