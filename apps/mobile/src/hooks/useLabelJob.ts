@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 import { drawOrder, type LabelOrder } from '@/labels/job';
 import { sheetsOf } from '@/labels/sheets';
 import type { Stock } from '@/labels/stock';
@@ -12,14 +13,17 @@ import { useTask, type Task } from './useTask';
 /** A label is about 6 KB of markup, and a phone hands the whole job to a web view in one piece. */
 export const MOST_LABELS = Platform.select({ web: 10_000, default: 2_000 });
 
+/** Undefined unless a job is long enough to show it. */
+type Progress = { done: number; total: number } | undefined;
+
 export interface LabelJob {
   stock: Stock;
   /** Where on a used sheet the first label goes. */
   firstPlace: number;
   setFirstPlace: (place: number) => void;
   task: Task;
-  /** Only while a job is long enough to show it. */
-  progress: { done: number; total: number } | undefined;
+  /** A store, so that each step redraws the bar and not the screen's list. */
+  progress: StoreApi<Progress>;
   start: (title: string, order: LabelOrder, deliver?: Print) => void;
   cancel: () => void;
 }
@@ -29,7 +33,7 @@ export function useLabelJob(): LabelJob {
   const { stock } = useLabelStock();
   const [sheet, setSheet] = useState({ stock, firstPlace: 0 });
   const [triedOn, setTriedOn] = useState<Stock>();
-  const [progress, setProgress] = useState<LabelJob['progress']>();
+  const [progress] = useState(() => createStore<Progress>(() => undefined));
   const running = useRef<AbortController>(undefined);
   const { run, isBusy, error } = useTask();
   useEffect(() => () => running.current?.abort(), []);
@@ -50,8 +54,8 @@ export function useLabelJob(): LabelJob {
     running.current = new AbortController();
     const labels = await drawOrder(order, stock, {
       signal: running.current.signal,
-      onProgress: (done, total) => setProgress({ done, total }),
-    }).finally(() => setProgress(undefined));
+      onProgress: (done, total) => progress.setState({ done, total }),
+    }).finally(() => progress.setState(undefined, true));
     if (labels?.length) await deliver(sheetsOf(title, labels, stock, firstPlace));
   }
 

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { AppText, Button, Fill, Notice, ProgressBar, Row } from '@/components/ui';
 import type { LabelJob } from '@/hooks/useLabelJob';
 import { counted } from '@/utils/wording';
@@ -16,14 +17,15 @@ interface Props {
 
 /** The foot of a label screen. */
 export function PrintBar({ job, count, summary, onPrint, children }: Props): ReactElement {
+  const progress = useStore(job.progress);
   return (
     <>
       <Notice tone="danger" message={job.task.error} />
-      {job.progress ? (
+      {progress ? (
         // Not where "Print" is, or a double tap would cancel its own job.
         <Row>
           <Fill>
-            <ProgressBar label={`Preparing ${counted(count, 'label')}`} {...job.progress} />
+            <ProgressBar label={`Preparing ${counted(count, 'label')}`} {...progress} />
           </Fill>
           <Button label="Cancel" onPress={job.cancel} />
         </Row>
