@@ -9,6 +9,12 @@ const ROLL = paperNamed('Brother roll');
 const tick = (device, name) => device.page.getByRole('checkbox', { name }).click();
 const empty = (count) => Array(count).fill(undefined);
 
+async function onBlankLabels(device) {
+  await device.goOffline();
+  await device.tap('Print labels', 'Blank labels');
+  return device;
+}
+
 test('sheets start part-way down, and only chosen units that lack a code get one, once', async ({
   admin,
   openDevice,
@@ -66,9 +72,7 @@ test('a team with no units prints a sheet of blank labels, and no code is ever p
   admin,
   openDevice,
 }) => {
-  const device = await openDevice(admin);
-  await device.goOffline();
-  await device.tap('Print labels', 'Blank labels');
+  const device = await onBlankLabels(await openDevice(admin));
   await chooseSize(device, SHEET.name);
   const printSheet = async () => (await inspectSheets(await print(device), SHEET)).values;
   expect([...new Set([...(await printSheet()), ...(await printSheet())])]).toEqual(Array(16).fill(GENERATED));
@@ -82,9 +86,7 @@ test('a team with no units prints a sheet of blank labels, and no code is ever p
 
 test('a blank label scans as unknown, links, and then opens its unit', async ({ admin, openDevice }) => {
   await admin.addUnit({ name: 'Loader 7' });
-  const device = await openDevice(admin);
-  await device.goOffline();
-  await device.tap('Print labels', 'Blank labels');
+  const device = await onBlankLabels(await openDevice(admin));
   await chooseSize(device, ROLL.name);
   const label = (await (await print(device)).pages[0].raster(203)).toBuffer('image/png');
 
@@ -105,9 +107,7 @@ test('a long job shows progress, and prints nothing once it is cancelled or its 
   admin,
   openDevice,
 }) => {
-  const device = await openDevice(admin);
-  await device.goOffline();
-  await device.tap('Print labels', 'Blank labels');
+  const device = await onBlankLabels(await openDevice(admin));
   // A clock that races ahead stands for a slow phone: each label takes a slice of its own.
   await device.page.evaluate(() => {
     let now = Date.now();
