@@ -3,6 +3,8 @@ import { isRecordItem, type OutboxItem } from './item';
 
 /** In UTF-16 units: small enough to get through on a weak signal. */
 const LARGEST_BATCH = 1_000_000;
+/** With no signal a push is tried after every save, and building a large one each time would slow the screen. */
+const TRIAL_BATCH = 10_000;
 
 /** The rows and codes that some earlier items touch. */
 class Reach {
@@ -24,8 +26,7 @@ class Reach {
 }
 
 /** The items that can go in one push, in order. One that cannot go holds back only those that depend on it. */
-export function readyItems(items: OutboxItem[], mayGo: (item: OutboxItem) => boolean): OutboxItem[] {
-  const ready: OutboxItem[] = [];
+export function* readyItems(items: readonly OutboxItem[], mayGo: (item: OutboxItem) => boolean): Generator<OutboxItem> {
   const heldBack = new Reach();
   const editedRecords = new Set<string>();
   for (const item of items) {
@@ -35,15 +36,19 @@ export function readyItems(items: OutboxItem[], mayGo: (item: OutboxItem) => boo
       continue;
     }
     if (isRecordItem(item)) editedRecords.add(item.edit.entityId);
-    if (ready.push(item) === LIMITS.pushItems) break;
+    yield item;
   }
-  return ready;
 }
 
-export function firstBatchOf(ready: OutboxItem[]): OutboxItem[] {
-  let size = 0;
-  const end = ready.findIndex(({ edit }) => (size += JSON.stringify(edit).length) > LARGEST_BATCH);
-  return end < 0 ? ready : ready.slice(0, Math.max(1, end));
+export function firstBatchOf(ready: Iterable<OutboxItem>, isTrial: boolean): OutboxItem[] {
+  const batch: OutboxItem[] = [];
+  let room = isTrial ? TRIAL_BATCH : LARGEST_BATCH;
+  for (const item of ready) {
+    room -= JSON.stringify(item.edit).length;
+    if (batch.length === LIMITS.pushItems || (room < 0 && batch.length > 0)) break;
+    batch.push(item);
+  }
+  return batch;
 }
 
 /** When a whole push fails, these use an attempt, and the rest wait behind them. */

@@ -63,7 +63,7 @@ async function pushBatch(replica: Replica, api: Api, batch: OutboxItem[]): Promi
 }
 
 /** An item that was sent before it was stored would be made again, under a new id, after a crash. */
-export function itemsToPush(replica: Replica, attempts: Attempts): OutboxItem[] {
+export function itemsToPush(replica: Replica, attempts: Attempts): Generator<OutboxItem> {
   const unstored = replica.outbox.unstoredItems();
   return readyItems(
     replica.waitingItems(),
@@ -72,12 +72,17 @@ export function itemsToPush(replica: Replica, attempts: Attempts): OutboxItem[] 
 }
 
 /** Pushes all that may go. Returns the error that held some items up, if one did. */
-export async function pushOutbox(replica: Replica, api: Api, attempts: Attempts): Promise<unknown> {
+export async function pushOutbox(
+  replica: Replica,
+  api: Api,
+  attempts: Attempts,
+  wasUnreachable: boolean,
+): Promise<unknown> {
   const idsOf = (items: OutboxItem[]): string[] => items.map(({ edit }) => edit.id);
-  for (;;) {
+  for (let isTrial = wasUnreachable; ; isTrial = false) {
     // A full device must go on syncing, since that is what frees its room.
     const storageError = await replica.outbox.flush().catch((error: unknown) => error);
-    const batch = firstBatchOf(itemsToPush(replica, attempts));
+    const batch = firstBatchOf(itemsToPush(replica, attempts), isTrial);
     if (batch.length === 0) return storageError;
     try {
       await pushBatch(replica, api, batch);

@@ -96,10 +96,10 @@ export class SyncLoop {
   /** A long pull gives way, between two pages, to work saved meanwhile. */
   private async pushAndPull(): Promise<unknown> {
     const { replica, attempts, ports, events } = this;
-    const hasWork = (): boolean => itemsToPush(replica, attempts).length > 0;
+    const hasWork = (): boolean => !itemsToPush(replica, attempts).next().done;
     const onPage = (progress?: FirstSync): void => this.update({ firstSync: progress ?? null });
     for (;;) {
-      const pushError = await pushOutbox(replica, ports.api, attempts);
+      const pushError = await pushOutbox(replica, ports.api, attempts, this.link.connection === 'unreachable');
       events.beforePull();
       if (!(await pullChanges(replica, ports.api, { onPage, mustPause: hasWork }))) continue;
       await events.afterPull();

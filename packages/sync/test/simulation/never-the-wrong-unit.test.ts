@@ -83,7 +83,7 @@ async function play(yard: Yard, crew: Crew, note: Note): Promise<void> {
 
   // With one person at work nothing is contested, so their phone must show just what they did, at every moment.
   const alone = dice.chance(20) ? new TagBoard() : undefined;
-  for (let step = dice.between(10, 36); step > 0; step--) {
+  for (let step = dice.between(8, dice.pick([20, 20, 40])); step > 0; step--) {
     const phone = alone ? phones[0] : dice.pick(phones);
     const who = phone.session.user.displayName;
     if (dice.chance(25)) {

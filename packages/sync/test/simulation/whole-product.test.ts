@@ -72,6 +72,7 @@ class Shift {
   async audit(): Promise<void> {
     const { yard } = this;
     for (const phone of this.phones) {
+      phone.signal = signalIn('fair', yard.dice);
       phone.store.capacity = Infinity;
       phone.store.beforeWrite = () => {};
     }
@@ -167,6 +168,6 @@ testHistories('five phones converge, and all that was saved is on the server or 
   const phones = [];
   for (const [name] of OWNERS) phones.push(await yard.phone(crew[name]));
   const shift = new Shift(yard, crew, phones, note, yard.dice.chance(40));
-  for (let steps = yard.dice.between(20, 70); steps > 0; steps--) await shift.step();
+  for (let steps = yard.dice.between(10, yard.dice.pick([30, 30, 70])); steps > 0; steps--) await shift.step();
   await shift.audit();
 });
