@@ -123,7 +123,7 @@ test('a refused code does not make earlier, granted ones look refused', async ({
 test('a long outbox goes in order, in pushes of at most 500 items and a megabyte', async ({ yard, ben, loader }) => {
   await ben.connect(offline);
   for (let index = 0; index < 520; index++) await changeUnit(ben, loader, { model: `M${index}` });
-  for (let index = 0; index < 210; index++) await addRecord(ben, loader, { description: 'x'.repeat(5000) });
+  for (let index = 0; index < 250; index++) await addRecord(ben, loader, { description: 'x'.repeat(5000) });
   await yard.settle();
   expect(Math.max(...ben.calls.map(({ body = '' }) => body.length))).toBeLessThan(11_000);
   ben.calls = [];
