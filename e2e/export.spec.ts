@@ -66,7 +66,7 @@ test('a picture that has not reached the device is reported, and the PDF is stil
   await admin.addUnit({ name: UNIT });
   await submitRecord(await openDevice(admin));
   const phone = await openDevice();
-  await phone.context.route(/\/media/, (route) => route.abort());
+  await phone.context.route(/\/media/, (route) => route.fulfill({ contentType: 'text/html', body: 'Wi-Fi sign-in' }));
   await phone.signIn(admin);
   await openRecord(phone);
   expect(await exportPdf(phone)).toMatchObject({ images: [], text: expect.stringContaining('No picture yet') });

@@ -13,8 +13,7 @@ import {
   UNIT,
 } from './support/records';
 
-let unitId;
-test.beforeEach(async ({ admin }) => void (unitId = await admin.addUnit({ name: UNIT })));
+test.beforeEach(({ admin }) => admin.addUnit({ name: UNIT }));
 
 test('what is typed outlives the app with no press of Save, even beside an over-long field', async ({
   admin,
@@ -39,7 +38,8 @@ test('what is typed outlives the app with no press of Save, even beside an over-
 });
 
 test('leaving stores the last keystroke, and stores nothing if nothing changed', async ({ admin, openDevice }) => {
-  await admin.addRecord(unitId, { title: TITLE });
+  const [unit] = await admin.rows('equipment');
+  await admin.addRecord(unit.id, { title: TITLE });
   const phone = await openDevice(admin);
   await startRecord(phone, {});
   await phone.tap('Add detail', 'Add step', 'Back');

@@ -15,7 +15,8 @@ export function drawn(
   // JPEG has no clear pixels, and would turn the ground of a wiring diagram black.
   context.fillStyle = color.paper;
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  // Down to half size the quick filter already reads every pixel.
+  context.imageSmoothingQuality = scale < 0.5 ? 'medium' : 'low';
   context.drawImage(source, 0, 0, width, height);
   return canvas;
 }

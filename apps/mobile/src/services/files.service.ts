@@ -2,7 +2,7 @@ import type { FileSource } from '@fleetlog/sync';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
-import type { OpenMediaFiles } from './files.types';
+import { NOT_THE_FILE, type OpenMediaFiles } from './files.types';
 
 /** iOS chooses its decoder by a file's extension. Small pictures are by far the most, so theirs is tried first. */
 const EXTENSIONS = ['jpg', 'mp4', 'mov'] as const;
@@ -12,11 +12,23 @@ function extensionFor(mimeType: string): (typeof EXTENSIONS)[number] {
   return mimeType === 'video/quicktime' ? 'mov' : 'mp4';
 }
 
+/** `File.slice` would read the whole file. */
+function readPart(file: File, offset: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 /** Android writes straight to the file that it is given, and leaves half of one there when the signal drops. */
 async function downloadWhole({ url, headers }: FileSource, target: File, signal?: AbortSignal): Promise<void> {
   const partial = new File(Paths.cache, randomUUID());
   try {
     const whole = await File.downloadFileAsync(url, partial, { headers, signal });
+    if (/^\s*</.test(String.fromCharCode(...readPart(whole, 0, 64)))) throw new Error(NOT_THE_FILE);
     await whole.move(target, { overwrite: true });
   } finally {
     if (partial.exists) partial.delete();
@@ -42,14 +54,10 @@ export const openMediaFiles: OpenMediaFiles = ({ teamId, id: userId }) => {
     ids: async () => (await readDirectoryAsync(kept.uri)).map((name) => name.slice(0, name.lastIndexOf('.'))),
     sizeOf: (id) => Promise.resolve(find(id)?.size),
     read(id, offset, length) {
-      const handle = find(id)?.open(FileMode.ReadOnly);
-      if (!handle) return Promise.reject(new Error('The file is missing on this device.'));
-      try {
-        handle.offset = offset;
-        return Promise.resolve(handle.readBytes(length).slice().buffer);
-      } finally {
-        handle.close();
-      }
+      const file = find(id);
+      if (!file) return Promise.reject(new Error('The file is missing on this device.'));
+      // A copy, because a view's whole buffer is what gets sent.
+      return Promise.resolve(readPart(file, offset, length).slice().buffer);
     },
     download: (id, source) => downloadWhole(source, new File(kept, `${id}.jpg`)),
     remove: (id) => Promise.resolve(find(id)?.delete()),

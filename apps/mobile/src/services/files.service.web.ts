@@ -1,12 +1,14 @@
 import type { FileSource } from '@fleetlog/sync';
 import { del, get, keys, set } from 'idb-keyval';
-import type { FileAddress, OpenMediaFiles } from './files.types';
+import { NOT_THE_FILE, type FileAddress, type OpenMediaFiles } from './files.types';
 import { durableStore } from './indexed-db.web';
 
 async function fetchFile({ url, headers }: FileSource, signal?: AbortSignal): Promise<Blob> {
   const response = await fetch(url, { headers, signal });
   if (!response.ok) throw new Error(`The server answered with error ${response.status}.`);
-  return response.blob();
+  const file = await response.blob();
+  if (file.type.startsWith('text/')) throw new Error(NOT_THE_FILE);
+  return file;
 }
 
 function addressFor(file: Blob): FileAddress {

@@ -1,6 +1,9 @@
 import type { Media } from '@fleetlog/shared';
 import type { FileSource, FileStore, TeamUser } from '@fleetlog/sync';
 
+/** A Wi-Fi sign-in page answers every address, and must not be kept as a picture. */
+export const NOT_THE_FILE = 'Something other than the server answered.';
+
 /** A file that is not in the store. On a phone its `Blob` is an expo-file-system `File` in the cache. */
 export interface LooseFile {
   file: Blob;

@@ -30,7 +30,7 @@ test('a chunk is read by itself, into a buffer of its exact size', async () => {
   expect(wholeReads).not.toHaveBeenCalled();
 });
 
-test('a download that is cut off leaves no part of a file', async () => {
+test('a download that is cut off, or answered by a Wi-Fi sign-in page, leaves no file', async () => {
   const files = openFiles();
   let half;
   jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, target) => {
@@ -38,6 +38,7 @@ test('a download that is cut off leaves no part of a file', async () => {
     throw new Error('Connection reset');
   });
   await expect(files.download('a', SOURCE)).rejects.toThrow('Connection reset');
+  await expect(files.download('a', { url: 'data:,<!doctype html>' })).rejects.toThrow('other than the server');
   expect([await files.ids(), half.exists]).toEqual([[], false]);
 
   await files.download('a', SOURCE);
