@@ -89,3 +89,10 @@ test('only an admin is offered deletion', async ({ admin, openDevice }) => {
   await expect(phone.button('Edit unit')).toBeVisible();
   await expect(phone.button('Delete unit')).toHaveCount(0);
 });
+
+test('a unit opens even if its code is text that no QR code can hold', async ({ admin, openDevice }) => {
+  await admin.addUnit({ name: 'Loader 7', qrValue: 'TAG-\ud83d' });
+  const phone = await openDevice(admin);
+  await phone.row('Loader 7').click();
+  await expect(phone.button('Replace code')).toBeVisible();
+});
