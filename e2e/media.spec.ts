@@ -81,9 +81,10 @@ test('a record takes 60 items, and names the one too many', async ({ admin, open
 test('an upload cut by a reload resumes where the server is, and ends byte for byte the same', async ({
   admin,
   openDevice,
-}) => {
+}, testInfo) => {
   const phone = await openDevice(admin);
-  const video = padded(await clip(phone.page, 'test run.webm', 30), 5 * MIB);
+  const video = padded(await clip(phone.page, 'test run.webm', 30), 3 * MIB);
+  writeFileSync(testInfo.outputPath(video.name), video.buffer);
   const starts = [];
   await phone.context.route(/\/media\//, (route) => {
     const [, start, total] = /(\d+)-\d+\/(\d+)/.exec(route.request().headers()['content-range']) ?? [];
@@ -91,7 +92,7 @@ test('an upload cut by a reload resumes where the server is, and ends byte for b
     if (!isSecondChunk) return route.continue();
   });
   await startRecord(phone);
-  await addFirstStep(phone, video);
+  await addFirstStep(phone, testInfo.outputPath(video.name));
   await phone.tap('Submit');
   await phone.row(`${TITLE}, Waiting for uploads`).click();
   await expect.poll(() => starts).toHaveLength(2);

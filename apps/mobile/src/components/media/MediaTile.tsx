@@ -25,7 +25,7 @@ export const MediaTile = memo(function MediaTile({ media, name, isAwaited, onOpe
           {picture}
         </Tappable>
       ) : (
-        <View accessible role="img" aria-label={name} style={styles.frame}>
+        <View accessible tabIndex={0} role="img" aria-label={name} style={styles.frame}>
           {picture}
         </View>
       )}
