@@ -26,6 +26,7 @@ function Capture({ navigation, route, draft }: ScreenProps<'Capture'> & { draft:
   const [camera, setCamera] = useState<CaptureState>({ kind: 'starting' });
   const { typed, preparing, failure } = useStore(draft.store);
   const stepIndex = typed.steps.findIndex(({ id }) => id === stepId);
+  const unbrokenCount = counted(typed.steps[stepIndex]?.media.length ?? 0, 'item').replace(' ', '\u00a0');
   const height = useWindowDimensions().height * 0.55;
   const isWorking = camera.kind === 'starting' || camera.kind === 'live';
   const live = camera.kind === 'live' ? camera : undefined;
@@ -37,7 +38,7 @@ function Capture({ navigation, route, draft }: ScreenProps<'Capture'> & { draft:
   );
   return (
     <Screen
-      title={`Step ${stepIndex + 1}: ${counted(typed.steps[stepIndex]?.media.length ?? 0, 'item')}`}
+      title={`Step ${stepIndex + 1}: ${unbrokenCount}`}
       actions={<Button label="Done" icon="checkmark" onPress={() => navigation.goBack()} />}
       footer={
         <>
