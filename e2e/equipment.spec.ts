@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { setDiskFull } from './support/records';
 
 test('the list is in name order, and searches and filters as people type', async ({ admin, openDevice }) => {
   await admin.addUnits([
@@ -49,16 +50,11 @@ test('a write that fails is shown, and can be tried again', async ({ admin, open
   const phone = await openDevice(admin);
   await phone.tap('Add equipment');
   await phone.fill({ Name: 'Loader 7' });
-  await phone.page.evaluate(() => {
-    window.put = IDBObjectStore.prototype.put;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
-  });
+  await setDiskFull(phone, true);
   await phone.tap('Save');
   await expect(phone.text('Could not save on this device')).toBeVisible();
 
-  await phone.page.evaluate(() => void (IDBObjectStore.prototype.put = window.put));
+  await setDiskFull(phone, false);
   await phone.button('Save').dblclick();
   await expect.poll(() => admin.rows('equipment')).toMatchObject([{ name: 'Loader 7' }]);
 });

@@ -22,9 +22,7 @@ export function EquipmentListScreen(): ReactElement {
   const add = (
     <Button label="Add equipment" kind="main" icon="add" grows onPress={() => navigation.navigate('UnitForm', {})} />
   );
-  const print = (
-    <Button label="Print labels" icon="print-outline" grows onPress={() => navigation.navigate('LabelSheets')} />
-  );
+  const print = <Button label="Print labels" grows onPress={() => navigation.navigate('LabelSheets')} />;
 
   return (
     <Screen

@@ -52,7 +52,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactEle
             <Button
               label="New installation"
               kind={linkedCode ? 'plain' : 'main'}
-              icon="add"
+              icon={linkedCode ? undefined : 'add'}
               grows
               onPress={() => navigation.navigate('RecordEditor', { unitId: unit.id })}
             />

@@ -1,5 +1,6 @@
 import { EQUIPMENT_TYPE_NAMES, type Equipment } from '@fleetlog/shared';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, Fill, Icon, PanelButton, Row, Tag } from '@/components/ui';
 import { useEngineState } from '@/hooks/useWorkspace';
 import { TypeIcon } from './TypeIcon';
@@ -24,12 +25,10 @@ export function UnitRow({ unit, note, ...button }: Props): ReactElement {
         <AppText kind="subheading" numberOfLines={2}>
           {unit.name}
         </AppText>
-        <Row>
-          <Fill>
-            <AppText ink="inkSoft" numberOfLines={1}>
-              {identity}
-            </AppText>
-          </Fill>
+        <Row wraps style={styles.identity}>
+          <AppText ink="inkSoft" numberOfLines={1}>
+            {identity}
+          </AppText>
           {isDisputed ? (
             <Tag label="Check code" tone="caution" />
           ) : unit.qrValue === null ? (
@@ -47,3 +46,5 @@ export function UnitRow({ unit, note, ...button }: Props): ReactElement {
     </PanelButton>
   );
 }
+
+const styles = StyleSheet.create({ identity: { justifyContent: 'space-between', rowGap: 2 } });

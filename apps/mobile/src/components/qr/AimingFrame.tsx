@@ -20,7 +20,14 @@ export function AimingFrame({ hint }: { hint: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    paddingBottom: gap.wide,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   hint: {
     position: 'absolute',
     top: gap.usual,

@@ -9,6 +9,7 @@ export function PageList<Item>(list: FlatListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}
       windowSize={5}
+      style={styles.list}
       contentContainerStyle={styles.rows}
       ListHeaderComponentStyle={styles.end}
       ListFooterComponentStyle={styles.end}
@@ -17,4 +18,8 @@ export function PageList<Item>(list: FlatListProps<Item>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: gap.tight, paddingBottom: gap.usual }, end: { gap: gap.usual } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  rows: { gap: gap.tight, paddingBottom: gap.usual },
+  end: { gap: gap.usual },
+});
