@@ -3,7 +3,8 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { ROOT } from './run.js';
 
-const { PORT = '4000', HOST = '0.0.0.0' } = process.env;
+const PORT = process.env.PORT || '4000';
+const HOST = process.env.HOST || '0.0.0.0';
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 const servers = [
