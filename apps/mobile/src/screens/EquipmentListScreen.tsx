@@ -1,23 +1,23 @@
 import type { Equipment } from '@fleetlog/shared';
+import type { Fleet } from '@fleetlog/sync';
 import type { ReactElement } from 'react';
 import { UnitBrowser } from '@/components/equipment/UnitBrowser';
 import { FirstSyncProgress } from '@/components/sync/FirstSyncProgress';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { Button, Row, Screen, Vacancy } from '@/components/ui';
-import { useEngineState, useFleet } from '@/hooks/useWorkspace';
+import { useEngineState } from '@/hooks/useWorkspace';
 import { showTab, useAppNavigation } from '@/navigation/routes';
 import { dayOf } from '@/utils/wording';
 
+function lastInstallation(unit: Equipment, fleet: Fleet): string {
+  const time = fleet.lastInstalledAt(unit.id);
+  return time ? `Last installation ${dayOf(time)}` : 'Nothing submitted yet';
+}
+
 export function EquipmentListScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const fleet = useFleet();
   const unitsComplete = useEngineState(({ status }) => status.unitsComplete);
-  const hasUnits = fleet.unitCount > 0;
-
-  function lastInstallation(unit: Equipment): string {
-    const time = fleet.lastInstalledAt(unit.id);
-    return time ? `Last installation ${dayOf(time)}` : 'Nothing submitted yet';
-  }
+  const hasUnits = useEngineState(({ fleet }) => fleet.unitCount > 0);
 
   const add = (
     <Button label="Add equipment" kind="main" icon="add" grows onPress={() => navigation.navigate('UnitForm', {})} />
