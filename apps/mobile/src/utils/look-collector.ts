@@ -7,11 +7,13 @@ const FOCUSING_MS = 1000;
 /** A phone reports codes one by one, and says nothing when it sees none. This makes whole looks of that. */
 export class LookCollector {
   private readonly gathered = new Set<string>();
+  private isRunning = false;
   private timer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly onLook: (texts: string[]) => void) {}
 
   start(): void {
+    this.isRunning = true;
     if (this.gathered.size === 0) this.reportAfter(FOCUSING_MS);
   }
 
@@ -21,6 +23,7 @@ export class LookCollector {
   }
 
   stop(): void {
+    this.isRunning = false;
     clearTimeout(this.timer);
     this.gathered.clear();
   }
@@ -30,7 +33,7 @@ export class LookCollector {
     this.timer = setTimeout(() => {
       const texts = [...this.gathered];
       this.gathered.clear();
-      this.reportAfter(EMPTY_LOOK_MS);
+      if (this.isRunning) this.reportAfter(EMPTY_LOOK_MS);
       this.onLook(texts);
     }, delay);
   }

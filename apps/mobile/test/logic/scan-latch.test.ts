@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { LookCollector } from '@/utils/look-collector';
 import { ScanLatch } from '@/utils/scan-latch';
 
 const LOOK_MS = 100;
@@ -32,4 +33,15 @@ test('time with the camera off is not looking away', () => {
   latch.resume();
   expect(latch.isNew(['label'], 60_000)).toBe(false);
   expect(latch.isNew(['another'], 60_100)).toBe(true);
+});
+
+test('a read that arrives after the camera has stopped does not start it looking again', () => {
+  vi.useFakeTimers();
+  const looks = [];
+  const collector = new LookCollector((texts) => looks.push(texts));
+  collector.start();
+  collector.stop();
+  collector.add(['label']);
+  vi.advanceTimersByTime(5000);
+  expect(looks).toEqual([['label']]);
 });
