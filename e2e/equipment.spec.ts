@@ -92,3 +92,13 @@ test('a unit opens even if its code is text that no QR code can hold', async ({ 
   await phone.row('Loader 7').click();
   await expect(phone.button('Replace code')).toBeVisible();
 });
+
+test("a long list's rows lie edge to edge, so it draws only those near the screen", async ({ admin, openDevice }) => {
+  await admin.addUnits(Array.from({ length: 500 }, (_, index) => ({ name: `Truck ${index}` })));
+  const phone = await openDevice(admin);
+  const cells = await phone.page
+    .getByRole('button', { name: /^Truck/ })
+    .evaluateAll((rows) => rows.map((row) => row.parentElement.getBoundingClientRect().toJSON()));
+  expect(cells[1].top).toBe(cells[0].bottom);
+  expect(cells.length).toBeLessThan(40);
+});

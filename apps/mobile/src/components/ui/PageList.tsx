@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { gap } from '@/theme';
+
+/** Not a `gap` style: when the edge of the list's window falls between two rows, it goes on to draw them all. */
+function RowSpace(): ReactElement {
+  return <View style={styles.space} />;
+}
 
 /** Draws only the rows near the screen, so a list of thousands opens like a list of ten. */
 export function PageList<Item>(list: FlatListProps<Item>): ReactElement {
@@ -11,8 +16,8 @@ export function PageList<Item>(list: FlatListProps<Item>): ReactElement {
       windowSize={5}
       style={styles.list}
       contentContainerStyle={styles.rows}
-      ListHeaderComponentStyle={styles.end}
-      ListFooterComponentStyle={styles.end}
+      ItemSeparatorComponent={RowSpace}
+      ListHeaderComponentStyle={styles.header}
       {...list}
     />
   );
@@ -20,6 +25,7 @@ export function PageList<Item>(list: FlatListProps<Item>): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  rows: { gap: gap.tight, paddingBottom: gap.usual },
-  end: { gap: gap.usual },
+  rows: { paddingBottom: gap.usual },
+  header: { gap: gap.usual, paddingBottom: gap.tight },
+  space: { height: gap.tight },
 });
