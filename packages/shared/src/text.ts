@@ -9,6 +9,14 @@ export function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= 2 * limit && countCharacters(text) <= limit);
 }
 
+export function cutTo(text: string, limit: number): string {
+  return fitsIn(text, limit)
+    ? text
+    : Array.from(text.slice(0, 2 * limit))
+        .slice(0, limit)
+        .join('');
+}
+
 export function dropNul(text: string): string {
   return text.includes('\0') ? text.replaceAll('\0', '') : text;
 }

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { LIMITS, MEDIA_TYPES, type OpenUpload } from '@fleetlog/shared';
+import { FILE_TOO_LARGE, LIMITS, MEDIA_TYPES, type OpenUpload } from '@fleetlog/shared';
 import type { Membership } from '../accounts/sessions';
 import { anyOf } from '../database/keys';
 import type { Database, Tables } from '../database/tables';
@@ -46,7 +46,7 @@ export async function openUpload(
   upload: OpenUpload,
 ): Promise<void> {
   const { id, kind, mimeType, sizeBytes } = upload;
-  if (sizeBytes > LIMITS.mediaBytes) throw new Refusal('too-large', 'A file can be at most 200 MB.');
+  if (sizeBytes > LIMITS.mediaBytes) throw new Refusal('too-large', FILE_TOO_LARGE);
   if (!MEDIA_TYPES[kind].includes(mimeType)) {
     throw new Refusal('unsupported-type', `A ${kind} must be one of ${MEDIA_TYPES[kind].join(', ')}.`);
   }

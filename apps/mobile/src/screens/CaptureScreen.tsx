@@ -1,3 +1,4 @@
+import { TOO_MANY_MEDIA } from '@fleetlog/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,7 +13,7 @@ import { Button, Notice, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/routes';
 import { useOpenDraft } from '@/store/draft.store';
 import { color, corner } from '@/theme';
-import { isFullOfMedia, MEDIA_LIMIT } from '@/utils/draft-content';
+import { isFullOfMedia } from '@/utils/draft-content';
 import type { RecordDraft } from '@/utils/record-draft';
 import { counted } from '@/utils/wording';
 
@@ -44,7 +45,7 @@ function Capture({ navigation, route, draft }: ScreenProps<'Capture'> & { draft:
         <>
           <Notice tone="danger" message={failure} />
           <AttachmentNews draft={draft} stepId={stepId} />
-          {isFullOfMedia(typed, preparing.length) ? <Notice tone="info" message={MEDIA_LIMIT} /> : source}
+          {isFullOfMedia(typed, preparing.length) ? <Notice tone="info" message={TOO_MANY_MEDIA} /> : source}
         </>
       }
     >

@@ -1,6 +1,6 @@
 import {
+  cutTo,
   dropNul,
-  fitsIn,
   LIMITS,
   mediaOf,
   recordContentSchema,
@@ -13,21 +13,11 @@ import {
 /** A detail cannot be stored without a label, and its value may be typed first. */
 const NO_LABEL = '(no label)';
 
-export const MEDIA_LIMIT = `A record holds at most ${LIMITS.mediaPerRecord} photos and videos.`;
-
 /** Messages by the path of their field, such as `title` or `steps.2.caption`. */
 export type Faults = Record<string, string | undefined>;
 
 function tidy(text: string): string {
   return dropNul(text).trim();
-}
-
-function cut(text: string, limit: number): string {
-  return fitsIn(text, limit)
-    ? text
-    : Array.from(text.slice(0, 2 * limit))
-        .slice(0, limit)
-        .join('');
 }
 
 export function isBlankDetail({ label, value }: TechDetail): boolean {
@@ -56,19 +46,19 @@ export function asTyped(stored: RecordContent): RecordContent {
 export function storable(typed: RecordContent, opened: RecordContent, now: string): RecordContent {
   const content = recordContentSchema.parse({
     ...typed,
-    title: cut(tidy(typed.title), LIMITS.title),
-    description: cut(dropNul(typed.description), LIMITS.description),
-    siteName: cut(tidy(typed.siteName ?? ''), LIMITS.siteName),
+    title: cutTo(tidy(typed.title), LIMITS.title),
+    description: cutTo(dropNul(typed.description), LIMITS.description),
+    siteName: cutTo(tidy(typed.siteName ?? ''), LIMITS.siteName),
     techDetails: typed.techDetails
       .filter((row) => !isBlankDetail(row))
       .map(({ id, label, value }) => ({
         id,
-        label: cut(tidy(label), LIMITS.detailLabel) || NO_LABEL,
-        value: cut(tidy(value), LIMITS.detailValue),
+        label: cutTo(tidy(label), LIMITS.detailLabel) || NO_LABEL,
+        value: cutTo(tidy(value), LIMITS.detailValue),
       })),
     steps: typed.steps
       .filter((step) => !isBlankStep(step))
-      .map((step) => ({ ...step, caption: cut(tidy(step.caption), LIMITS.stepCaption) })),
+      .map((step) => ({ ...step, caption: cutTo(tidy(step.caption), LIMITS.stepCaption) })),
   });
   const { title, performedAt, siteName, latitude, longitude, accuracyM, steps } = opened;
   const before = {

@@ -1,9 +1,9 @@
-import type { Media, RecordContent } from '@fleetlog/shared';
+import { TOO_MANY_MEDIA, type Media, type RecordContent } from '@fleetlog/shared';
 import { messageOf, type OpenRecord } from '@fleetlog/sync';
 import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Shot } from '@/services/media.types';
-import { asTyped, faultsOf, isFullOfMedia, MEDIA_LIMIT, storable, type Faults } from './draft-content';
+import { asTyped, faultsOf, isFullOfMedia, storable, type Faults } from './draft-content';
 
 const PAUSE_MS = 250;
 const LONGEST_UNSAVED_MS = 1000;
@@ -155,7 +155,7 @@ export class RecordDraft {
 
   private async attachOne(stepId: string, shot: Shot): Promise<void> {
     try {
-      if (isFullOfMedia(this.state.typed)) throw new Error(MEDIA_LIMIT);
+      if (isFullOfMedia(this.state.typed)) throw new Error(TOO_MANY_MEDIA);
       const media = await this.ports.keepShot(shot);
       const others = this.mediaIn(stepId);
       if (others) this.changeRow('steps', stepId, { media: [...others, media] });

@@ -11,6 +11,8 @@ export function isWithinVideoLimit(seconds: number): boolean {
   return Math.round(seconds) <= LIMITS.videoSeconds;
 }
 
+export const FILE_TOO_LARGE = 'A file can be at most 200 MB.';
+
 const mediaSchema = z.object({
   id: idSchema,
   kind: mediaKindSchema,
@@ -22,7 +24,7 @@ const mediaSchema = z.object({
     .refine(isWithinVideoLimit, `A video can be at most ${LIMITS.videoSeconds} seconds long.`)
     .nullable()
     .default(null),
-  sizeBytes: z.int().nonnegative().max(LIMITS.mediaBytes, 'A file can be at most 200 MB.'),
+  sizeBytes: z.int().nonnegative().max(LIMITS.mediaBytes, FILE_TOO_LARGE),
   capturedAt: timeSchema,
   thumbnailId: idSchema.nullish(),
 });
@@ -35,7 +37,7 @@ const techDetailSchema = z.object({
 });
 export type TechDetail = z.output<typeof techDetailSchema>;
 
-const TOO_MANY_MEDIA = `A record holds at most ${LIMITS.mediaPerRecord} photos and videos.`;
+export const TOO_MANY_MEDIA = `A record holds at most ${LIMITS.mediaPerRecord} photos and videos.`;
 
 /** Counts before it looks inside, so that an enormous list is refused at once. */
 function listOf<Item extends z.ZodType>(item: Item, limit: number, tooMany: string): z.ZodType<z.output<Item>[]> {

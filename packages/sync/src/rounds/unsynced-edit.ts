@@ -1,4 +1,5 @@
 import {
+  cutTo,
   blankRecord,
   LIMITS,
   mediaOf,
@@ -57,9 +58,7 @@ function draftOfLostMedia(losing: RecordContent, winner: Installation, newId: ()
     .map(({ caption, media }) => ({ id: newId(), caption, media: media.filter(({ id }) => !kept.has(id)) }))
     .filter(({ media }) => media.length > 0);
   if (steps.length === 0) return undefined;
-  const title = Array.from(`Unsynced media: ${titleOf(losing)}`)
-    .slice(0, LIMITS.title)
-    .join('');
+  const title = cutTo(`Unsynced media: ${titleOf(losing)}`, LIMITS.title);
   return { ...blankRecord(winner.equipmentId, losing.performedAt), title, steps };
 }
 

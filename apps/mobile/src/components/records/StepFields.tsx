@@ -1,4 +1,4 @@
-import { LIMITS, type MediaKind, type Step } from '@fleetlog/shared';
+import { TOO_MANY_MEDIA, LIMITS, type MediaKind, type Step } from '@fleetlog/shared';
 import { randomUUID } from 'expo-crypto';
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -7,7 +7,7 @@ import { GalleryButton } from '@/components/media/GalleryButton';
 import { StepAttachments } from '@/components/media/StepAttachments';
 import { AppText, Button, FieldError, Fill, IconButton, Notice, Panel, Row, Section } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/routes';
-import { isBlankStep, isFullOfMedia, MEDIA_LIMIT } from '@/utils/draft-content';
+import { isBlankStep, isFullOfMedia } from '@/utils/draft-content';
 import type { RecordDraft } from '@/utils/record-draft';
 import { counted } from '@/utils/wording';
 import { DraftField } from './DraftField';
@@ -74,7 +74,7 @@ const StepPanel = memo(function StepPanel({ draft, step, index, isFull }: StepPr
       <AttachmentNews draft={draft} stepId={step.id} />
       {isFull ? (
         <AppText kind="small" ink="inkSoft">
-          {MEDIA_LIMIT}
+          {TOO_MANY_MEDIA}
         </AppText>
       ) : (
         <Row wraps>
